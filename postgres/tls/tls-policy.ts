@@ -29,17 +29,13 @@ export function isVerified(trustBasis: TrustBasis): boolean {
   return trustBasis !== "encrypted-only" && trustBasis !== "system-roots-only";
 }
 
-/**
- * TLS providers word trust failures differently, so the cause is found by experiment: if an
- * unverified handshake succeeds where the verified one failed, the certificate was at fault.
- */
-async function diagnoseFailure(
+/** A failed handshake returns no certificate, so a second, unverified connection reads it. */
+async function attachCertificate(
   channel: MessageChannel,
-  { host, port, tlsMode }: ConnectionTarget,
+  { host, port }: ConnectionTarget,
   error: PgError,
 ): Promise<PgError> {
-  const isHandshakeError = error.kind === "untrusted-certificate" || error.kind === "tls-handshake";
-  if (!isHandshakeError || tlsMode === "require") return error;
+  if (error.kind !== "untrusted-certificate") return error;
   const { summary } = parseCertificate(await channel.probeCertificate(host, port));
   return createPgError("untrusted-certificate", {
     detail: error.detail ?? undefined,
@@ -57,7 +53,7 @@ export async function openVerifiedChannel(
   try {
     certificateDer = await channel.open({ host, port, trust: getChainTrust(target) });
   } catch (error) {
-    throw await diagnoseFailure(channel, target, convertToPgError(error));
+    throw await attachCertificate(channel, target, convertToPgError(error));
   }
 
   const certificate = parseCertificate(certificateDer);
