@@ -77,3 +77,33 @@ export function createSslReplyError(replyByte: number): TransportError {
     `SSL request answered with byte 0x${replyByte.toString(16)}`,
   );
 }
+
+const DNS_LABEL_PATTERN = /^[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/i;
+
+/** The SNI value for `host`. RFC 6066 allows no address, underscore or trailing dot. */
+export function getServerName(host: string): string | undefined {
+  const name = host.replace(/\.$/, "");
+  const isDnsName = name.split(".").every((label) => DNS_LABEL_PATTERN.test(label));
+  return isDnsName && !/^[\d.]+$/.test(name) ? name : undefined;
+}
+
+const PEM_BEGIN = "-----BEGIN CERTIFICATE-----";
+const PEM_BODY_PATTERN = /^([A-Za-z\d+/]+={0,2})-----ENDCERTIFICATE-----/;
+
+/**
+ * Returns the base64 DER of each certificate in `pem`, or throws `invalid-ca-bundle`. TLS providers
+ * differ on comments and damaged blocks, so transports never pass them the PEM text.
+ */
+export function splitCaBundle(pem: string): string[] {
+  const blocks = pem.split(PEM_BEGIN).slice(1);
+  if (blocks.length === 0) {
+    throw new TransportError("invalid-ca-bundle", `No ${PEM_BEGIN} line was found`);
+  }
+  return blocks.map((block, index) => {
+    const body = PEM_BODY_PATTERN.exec(block.replace(/\s/g, ""))?.[1];
+    if (body === undefined || body.length % 4 !== 0) {
+      throw new TransportError("invalid-ca-bundle", `Certificate ${index + 1} is not valid PEM`);
+    }
+    return body;
+  });
+}

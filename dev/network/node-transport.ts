@@ -1,9 +1,11 @@
 import { X509Certificate } from "node:crypto";
-import { connect as connectTcp, isIP, type Socket } from "node:net";
+import { connect as connectTcp, type LookupFunction, type Socket } from "node:net";
 import { checkServerIdentity, connect as connectTls, type TLSSocket } from "node:tls";
 
 import {
   createSslReplyError,
+  getServerName,
+  splitCaBundle,
   SSL_ACCEPTED_BYTE,
   SSL_REQUEST,
   type TlsConnection,
@@ -13,6 +15,13 @@ import {
   type TransportListener,
   type TransportRequest,
 } from "@/services/transport";
+
+interface NodeTransportOptions {
+  /** Replaces Node's built-in root certificates. */
+  systemRootsPem?: string;
+  /** Replaces the operating system's resolver. */
+  lookup?: LookupFunction;
+}
 
 const ERROR_KINDS_BY_CODE: Record<string, TransportErrorKind> = {
   ENOTFOUND: "dns",
@@ -31,22 +40,28 @@ function convertSocketError(
 }
 
 /** Node ignores unparsable `ca` text, which would surface as an untrusted certificate. */
-function validateCaBundle(pem: string): void {
-  try {
-    new X509Certificate(pem);
-  } catch (error) {
-    throw new TransportError("invalid-ca-bundle", String(error));
-  }
+function parseCaBundle(pem: string): string[] {
+  return splitCaBundle(pem).map((encodedDer) => {
+    try {
+      return new X509Certificate(Buffer.from(encodedDer, "base64")).toString();
+    } catch (error) {
+      throw new TransportError("invalid-ca-bundle", String(error));
+    }
+  });
 }
 
-function startHandshake(socket: Socket, { host, trust }: TransportRequest): TLSSocket {
+function startHandshake(
+  socket: Socket,
+  { host, trust }: TransportRequest,
+  ca: string | string[] | undefined,
+): TLSSocket {
   const checksHostName = trust.kind === "system-roots" && trust.checkHostName;
   return connectTls({
     socket,
     host,
-    servername: isIP(host) ? undefined : host,
+    servername: getServerName(host),
     minVersion: "TLSv1.2",
-    ca: trust.kind === "ca-bundle" ? trust.pem : undefined,
+    ca,
     // Like the phones' trust stores, treat every certificate in the bundle as an anchor.
     allowPartialTrustChain: true,
     rejectUnauthorized: trust.kind !== "any",
@@ -72,12 +87,13 @@ function createConnection(socket: TLSSocket, listener: TransportListener): TlsCo
 function openConnection(
   request: TransportRequest,
   listener: TransportListener,
+  { systemRootsPem, lookup }: NodeTransportOptions,
 ): Promise<TlsConnection> {
   const { host, port, trust, timeoutMs, signal } = request;
   return new Promise((resolve, reject) => {
-    if (trust.kind === "ca-bundle") validateCaBundle(trust.pem);
+    const ca = trust.kind === "ca-bundle" ? parseCaBundle(trust.pem) : systemRootsPem;
 
-    const socket = connectTcp({ host, port, noDelay: true });
+    const socket = connectTcp({ host, port, lookup, noDelay: true });
     const timer = setTimeout(
       () => failOpen(new TransportError("timeout", `No TLS session after ${timeoutMs} ms`)),
       timeoutMs,
@@ -103,7 +119,7 @@ function openConnection(
       if (reply.length > 1) {
         return failOpen(new TransportError("tls-handshake", "Plaintext followed the SSL reply"));
       }
-      const tlsSocket = startHandshake(socket, request);
+      const tlsSocket = startHandshake(socket, request, ca);
       tlsSocket.on("error", (error: Error) => {
         const kind = tlsSocket.authorizationError ? "untrusted-certificate" : "tls-handshake";
         failOpen(convertSocketError(error, kind));
@@ -121,5 +137,9 @@ function openConnection(
   });
 }
 
+export function createNodeTransport(options: NodeTransportOptions = {}): Transport {
+  return { open: (request, listener) => openConnection(request, listener, options) };
+}
+
 /** The transport behind the browser relay, the Node tests and the benchmark. */
-export const nodeTransport: Transport = { open: openConnection };
+export const nodeTransport = createNodeTransport();
