@@ -1,4 +1,4 @@
-import type { TlsMode } from "@/postgres/pg-client";
+import type { ConnectionTarget, TlsMode } from "@/postgres/pg-client";
 
 /** A saved server. Its password is in the keychain under `server.<id>.password`. */
 export interface Server {
@@ -20,4 +20,47 @@ export interface Server {
   sortIndex: number;
   lastConnectedAt: string | null;
   createdAt: string;
+}
+
+export type ServerFields = Omit<
+  Server,
+  "id" | "caBundleHash" | "sortIndex" | "lastConnectedAt" | "createdAt"
+>;
+
+/** A server as the editor and the importer produce it, with the values that are stored apart. */
+export interface ServerDraft extends ServerFields {
+  password: string | null;
+  caBundlePem: string | null;
+}
+
+export interface ServerLogin {
+  target: ConnectionTarget;
+  password: string | null;
+}
+
+export function createLogin(draft: ServerDraft): ServerLogin {
+  const { host, port, database, user, tlsMode, caBundlePem, pinnedFingerprint } = draft;
+  const { requireChannelBinding, password } = draft;
+  return {
+    target: {
+      host,
+      port,
+      database,
+      user,
+      tlsMode,
+      caBundlePem,
+      pinnedFingerprint,
+      requireChannelBinding,
+    },
+    password,
+  };
+}
+
+/** host:port/database, with an IPv6 address in brackets. */
+export function formatAddress({
+  host,
+  port,
+  database,
+}: Pick<Server, "host" | "port" | "database">): string {
+  return `${host.includes(":") ? `[${host}]` : host}:${port}/${database}`;
 }

@@ -34,6 +34,7 @@ export class TcpProxy {
   droppedDirections: Transfer["direction"][] = [];
   splitsReplies = false;
 
+  private suspension = Promise.resolve();
   private readonly clients = new Set<Socket>();
   private readonly server = createServer({ noDelay: true }, (client) => this.acceptClient(client));
 
@@ -47,6 +48,13 @@ export class TcpProxy {
 
   get openConnectionCount(): number {
     return this.clients.size;
+  }
+
+  /** Buffers traffic in both directions until the returned function is called. */
+  suspendTraffic(): () => void {
+    let resumeTraffic = (): void => {};
+    this.suspension = new Promise((resolve) => (resumeTraffic = resolve));
+    return resumeTraffic;
   }
 
   resetConnections(): void {
@@ -76,6 +84,7 @@ export class TcpProxy {
       const dueAtMs = atMs + this.oneWayDelayMs;
       const segmentSize = this.splitsReplies && direction === "reply" ? 1 : chunk.length;
       pendingWrites = pendingWrites.then(async () => {
+        await this.suspension;
         if (dueAtMs > performance.now()) await sleep(dueAtMs - performance.now());
         for (let offset = 0; offset < chunk.length; offset += segmentSize) {
           sink.write(chunk.subarray(offset, offset + segmentSize));
