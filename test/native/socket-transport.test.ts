@@ -6,7 +6,7 @@ import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { LOOPBACK_ADDRESS } from "@/dev/network/loopback";
 import { socketTransport } from "@/services/device/socket-transport";
 import { SSL_ACCEPTED_BYTE } from "@/services/transport";
-import { startScriptedServer } from "@/test/contract/scripted-server";
+import { startRecordingServer, startScriptedServer } from "@/test/contract/scripted-server";
 import { defineTransportContract } from "@/test/contract/transport-contract";
 
 import { startJvm } from "./jvm";
@@ -23,10 +23,12 @@ afterEach(() => {
   expect(crashes.splice(0)).toEqual([]);
 });
 
-const { restartServer, logIn } = await defineTransportContract(async (environment) => {
-  attachJvm(await startJvm(environment));
-  return socketTransport;
-});
+const { restartServer, logIn, openConnection } = await defineTransportContract(
+  async (environment) => {
+    attachJvm(await startJvm(environment));
+    return socketTransport;
+  },
+);
 
 describe("the patched library", () => {
   beforeAll(() => restartServer());
@@ -40,6 +42,16 @@ describe("the patched library", () => {
   test("decodes each chunk in one listener", async () => {
     await logIn();
     expect(nativeEvents.listenerCount("data")).toBe(1);
+  });
+
+  test("sends every queued write before closing", async () => {
+    const server = await startRecordingServer();
+    const { connection } = await openConnection(server.port);
+    const session = await server.waitForSession();
+    const expectedBytes = Array.from({ length: 256 }, (_, index) => index);
+    for (const byte of expectedBytes) connection.write(Uint8Array.of(byte));
+    connection.close();
+    await expect(session.receivedBytes).resolves.toEqual(expectedBytes);
   });
 
   test("ignores a write that reaches native code after its socket is gone", async () => {
