@@ -1,0 +1,9 @@
+import { checkBundles } from "./phone-build/check-bundles";
+import { checkNativeProjects } from "./phone-build/check-native-projects";
+
+async function checkPhoneBuild(): Promise<void> {
+  await checkNativeProjects();
+  checkBundles();
+}
+
+void checkPhoneBuild();
