@@ -12,7 +12,7 @@ export interface Limitation {
   sql: string | null;
 }
 
-const NEEDS_PRIVILEGE = "Needs monitoring privilege";
+export const NEEDS_PRIVILEGE = "Needs monitoring privilege";
 const FUNCTION_NAME_PATTERN = /^pg_((stat_)?get_|current_|last_|is_|lock_status$|prepared_xact$)/;
 const FUNCTION_ARGUMENT_TYPES: Record<string, string> = {
   pg_stat_get_activity: "integer",

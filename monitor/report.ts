@@ -18,6 +18,7 @@ import type { LockTree } from "./locks/lock-tree";
 import { formatLag, getStreamName } from "./replication/replica-stream";
 import { formatRetention } from "./replication/slots";
 import type { Session } from "./sessions/session";
+import { countOtherSessions } from "./sessions/session-counts";
 import type { Snapshot } from "./snapshot";
 
 const UNSEEN = "Cannot be seen";
@@ -38,7 +39,8 @@ function listFindingLines(snapshot: Snapshot): string[] {
 function listCountLines({ activity, throughput, server }: Snapshot): string[] {
   const tpsLine = `Transactions per second: ${formatNumber(throughput?.rates.tps)}`;
   if (!activity) return [tpsLine, `Connections: ${UNSEEN}`];
-  const { total, active, idle, idleInTransaction, other } = activity.counts;
+  const { total, active, idle, idleInTransaction } = activity.counts;
+  const other = countOtherSessions(activity.counts);
   return [
     tpsLine,
     `Connections: ${formatInteger(total)} of ${formatInteger(server.connectionLimit)} ` +

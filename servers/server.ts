@@ -33,28 +33,11 @@ export interface ServerDraft extends ServerFields {
   caBundlePem: string | null;
 }
 
-export interface ServerLogin {
-  target: ConnectionTarget;
-  password: string | null;
-}
+export type LoginFields = ConnectionTarget & Pick<ServerDraft, "password">;
 
-export function createLogin(draft: ServerDraft): ServerLogin {
-  const { host, port, database, user, tlsMode, caBundlePem, pinnedFingerprint } = draft;
-  const { requireChannelBinding, password } = draft;
-  return {
-    target: {
-      host,
-      port,
-      database,
-      user,
-      tlsMode,
-      caBundlePem,
-      pinnedFingerprint,
-      requireChannelBinding,
-    },
-    password,
-  };
-}
+export type TrustChanges = Partial<
+  Pick<ServerDraft, "tlsMode" | "caBundlePem" | "pinnedFingerprint">
+>;
 
 /** host:port/database, with an IPv6 address in brackets. */
 export function formatAddress({
@@ -63,4 +46,42 @@ export function formatAddress({
   database,
 }: Pick<Server, "host" | "port" | "database">): string {
   return `${host.includes(":") ? `[${host}]` : host}:${port}/${database}`;
+}
+
+export function getServerFields(server: Server): ServerFields {
+  const { id, caBundleHash, sortIndex, lastConnectedAt, createdAt, ...fields } = server;
+  return fields;
+}
+
+/** The changes that make a server accept exactly one certificate. */
+export function createPinChanges(fingerprint: string): TrustChanges {
+  return { tlsMode: "require", pinnedFingerprint: fingerprint };
+}
+
+/** `require` ignores a CA bundle, so adding one turns verification on, as it does in libpq. */
+export function createCaBundleChanges(caBundlePem: string, tlsMode: TlsMode): TrustChanges {
+  return {
+    caBundlePem,
+    pinnedFingerprint: null,
+    tlsMode: tlsMode === "require" ? "verify-ca" : tlsMode,
+  };
+}
+
+export function moveServerInList(
+  servers: Server[],
+  serverId: string,
+  targetIndex: number,
+): Server[] {
+  const reorderedServers = servers.filter(({ id }) => id !== serverId);
+  reorderedServers.splice(
+    Math.max(0, targetIndex),
+    0,
+    ...servers.filter(({ id }) => id === serverId),
+  );
+  return reorderedServers;
+}
+
+/** Changes when an edit points the entry at another server, database or role. */
+export function getEndpointKey(server: Server): string {
+  return `${server.id} ${server.user}@${formatAddress(server)}`;
 }

@@ -51,6 +51,11 @@ export function formatDuration(seconds: number | null | undefined): string {
   return `${Math.floor(seconds / SECONDS_PER_DAY)}d ${padUnit(hours % 24)}h`;
 }
 
+/** Like `formatDuration`, in whole seconds. */
+export function formatAge(seconds: number): string {
+  return seconds < 10 ? `${Math.max(0, Math.floor(seconds))}s` : formatDuration(seconds);
+}
+
 export function formatMilliseconds(milliseconds: number): string {
   if (milliseconds >= 1000) return formatDuration(milliseconds / 1000);
   return `${milliseconds < 1 ? Number(milliseconds.toFixed(2)) : formatNumber(milliseconds)} ms`;

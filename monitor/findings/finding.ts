@@ -35,7 +35,7 @@ export interface Finding {
   detail: string;
   evidence: Evidence;
   /** What to do where the app should not act itself. */
-  advice?: { text: string; sql: string | null };
+  advice?: { text: string; sql: string };
   /** The condition can be a one-poll spike, so it is shown only if the next poll has it too. */
   needsConfirmation?: boolean;
 }

@@ -25,6 +25,7 @@ export interface WaitGroup {
   /** When the longest wait began. If the role cannot see that, when the app first saw the wait. */
   waitStartUs: number;
   waitSec: number;
+  isWaitTimeKnown: boolean;
   firstPid: number;
   firstTransaction: string;
   firstSession: Session | null;

@@ -64,6 +64,7 @@ function decodeLocks(rows: Row[], nowUs: number, previousGraph: LockGraph): Lock
       ...fields,
       waitStartUs,
       waitSec: getElapsedSeconds(waitStartUs, nowUs),
+      isWaitTimeKnown: fields.waitStartUs !== null,
       firstSession: sessionsByPid.get(fields.firstPid) ?? null,
       notablePids: fields.notablePids ?? [],
       blockers: blockerIds.map((id, index) => ({

@@ -2,7 +2,7 @@ import { createSingleRecordQuery, POLL_INTERVAL_MS, type Subject } from "@/monit
 import type { Columns } from "@/monitor/sql/columns";
 
 /** PostgreSQL stops assigning transaction IDs a few million before an age of 2^31. */
-export const XID_AGE_LIMIT = 2 ** 31 - 3_000_000;
+const XID_AGE_LIMIT = 2 ** 31 - 3_000_000;
 export const CRITICAL_XID_AGE = 1_500_000_000;
 
 /** Autovacuum starts at the freeze limit, so a healthy database passes it a little. */
@@ -36,6 +36,14 @@ const QUERY = createSingleRecordQuery(
   "pg_database order by age(datfrozenxid) desc,datistemplate,datname limit 1",
   (wraparound) => wraparound,
 );
+
+export function countRemainingXids({ xidAge }: Wraparound): number {
+  return Math.max(0, XID_AGE_LIMIT - xidAge);
+}
+
+export function getHeadroomRatio(wraparound: Wraparound): number {
+  return countRemainingXids(wraparound) / XID_AGE_LIMIT;
+}
 
 export function isFreezeOverdue({ xidAge, freezeMaxAge }: Wraparound): boolean {
   return xidAge >= Math.min(freezeMaxAge * OVERDUE_FREEZE_RATIO, CRITICAL_XID_AGE);

@@ -3,12 +3,12 @@ import pLimit from "p-limit";
 import { createPgError } from "@/postgres/error-catalog";
 import type { PgClient } from "@/postgres/pg-client";
 import { PgError } from "@/postgres/pg-error";
-import type { ServerLogin } from "@/servers/server";
+import type { LoginFields } from "@/servers/server";
 
 export interface ConnectionOptions {
   client: PgClient;
   /** Called for every connection, so that a new password or pin takes effect. */
-  loadLogin(): Promise<ServerLogin>;
+  loadLogin(): Promise<LoginFields>;
   onAuthenticated(): void;
 }
 
@@ -32,7 +32,7 @@ export class ManagedConnection {
     return this.runExclusively(async () => {
       throwIfClosed();
       if (!this.isOpen) {
-        const { target, password } = await this.options.loadLogin();
+        const { password, ...target } = await this.options.loadLogin();
         throwIfClosed();
         await this.options.client.connect(target, password);
         throwIfClosed();

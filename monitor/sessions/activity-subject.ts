@@ -25,7 +25,8 @@ export interface Activity {
 }
 
 export interface OpenSession {
-  sessionKey: string;
+  /** Of the statement that was opened. */
+  statementKey: string;
   /** Null once the session has ended. */
   current: Session | null;
 }
@@ -119,12 +120,9 @@ function decodeActivity(rows: Row[], context: PollContext, nowUs: number): Activ
   const listSessions = (pids: number[]): Session[] =>
     pids.flatMap((pid) => sessionsByPid.get(pid) ?? []);
   const findOpenSession = (opened: Session): OpenSession => {
-    const sessionKey = getSessionKey(opened);
-    const current = sessionsByPid.get(opened.pid);
-    return {
-      sessionKey,
-      current: current && getSessionKey(current) === sessionKey ? current : null,
-    };
+    const session = sessionsByPid.get(opened.pid);
+    const isSameSession = session && getSessionKey(session) === getSessionKey(opened);
+    return { statementKey: getStatementKey(opened), current: isSameSession ? session : null };
   };
 
   return {

@@ -1,6 +1,9 @@
 import { buildRecordListSql, type Columns, decodeRecord } from "@/monitor/sql/columns";
+import { encodeUtf8Hex } from "@/utils/utf8";
 
-const MAX_GROUPS = 100;
+import type { StateCounts } from "./session-counts";
+
+export const MAX_GROUPS = 100;
 
 const DIMENSION_SQL = {
   application: "application_name",
@@ -18,13 +21,9 @@ export interface GroupSelector {
   key: string;
 }
 
-export interface ConnectionGroup {
+interface ConnectionGroup extends StateCounts {
   key: string;
   name: string;
-  totalCount: number;
-  activeCount: number;
-  idleCount: number;
-  idleInTransactionCount: number;
 }
 
 export interface ConnectionGroups {
@@ -44,10 +43,10 @@ function buildNameSql(dimension: GroupDimension): string {
 const GROUP_COLUMNS: Columns<ConnectionGroup> = {
   key: buildKeySql("group_name"),
   name: "group_name",
-  totalCount: "count(*)",
-  activeCount: "count(*) filter(where state='active')",
-  idleCount: "count(*) filter(where state='idle')",
-  idleInTransactionCount: "count(*) filter(where state='idle in transaction')",
+  total: "count(*)",
+  active: "count(*) filter(where state='active')",
+  idle: "count(*) filter(where state='idle')",
+  idleInTransaction: "count(*) filter(where state='idle in transaction')",
 };
 
 export function buildGroupKeySql(dimension: GroupDimension): string {
@@ -64,4 +63,12 @@ export function buildGroupListSql(dimension: GroupDimension): string {
 
 export function decodeGroups(dimension: GroupDimension, records: unknown[][]): ConnectionGroups {
   return { dimension, groups: records.map((record) => decodeRecord(GROUP_COLUMNS, record)) };
+}
+
+export function createApplicationSelector(name: string): GroupSelector {
+  return { dimension: "application", key: encodeUtf8Hex(name) };
+}
+
+export function formatGroupName(dimension: GroupDimension, name: string): string {
+  return name || (dimension === "client" ? "Local socket" : "Unnamed");
 }

@@ -1,21 +1,24 @@
 import { buildRecordListSql, type Columns, decodeRecord } from "@/monitor/sql/columns";
 
-export interface SessionCounts {
+/** "CPU" is an active session that reports no wait. "Other" holds the remaining wait types. */
+export const WAIT_CLASSES = ["CPU", "IO", "Lock", "LWLock", "Client", "Other"] as const;
+export type WaitClass = (typeof WAIT_CLASSES)[number];
+
+export interface StateCounts {
   total: number;
   active: number;
   idle: number;
   idleInTransaction: number;
-  other: number;
-  /** Sessions whose state this role may not see. They are part of `other`. */
-  hidden: number;
-  /** Sessions with track_activities off. They are part of `other`. */
-  untracked: number;
-  waitingOnStandby: number;
-  /** Active sessions by wait_event_type, with `NO_WAIT` for those that report none. */
-  activeByWaitType: Record<string, number>;
 }
 
-export const NO_WAIT = "none";
+export interface SessionCounts extends StateCounts {
+  /** Sessions whose state this role may not see. They count as "other". */
+  hidden: number;
+  /** Sessions with track_activities off. They count as "other". */
+  untracked: number;
+  waitingOnStandby: number;
+  activeByWaitClass: Record<WaitClass, number>;
+}
 
 interface CountRecord {
   state: string | null;
@@ -42,30 +45,40 @@ function sumSessions(records: CountRecord[]): number {
   return records.reduce((total, { sessionCount }) => total + sessionCount, 0);
 }
 
+function getWaitClass(waitType: string | null): WaitClass {
+  if (waitType === null) return "CPU";
+  // PostgreSQL 9.6 splits LWLock into LWLockNamed and LWLockTranche.
+  return WAIT_CLASSES.find((waitClass) => waitType.startsWith(waitClass)) ?? "Other";
+}
+
+export function countOtherSessions({
+  total,
+  active,
+  idle,
+  idleInTransaction,
+}: StateCounts): number {
+  return total - active - idle - idleInTransaction;
+}
+
 export function decodeSessionCounts(values: unknown[][]): SessionCounts {
   const records = values.map((record) => decodeRecord(COUNT_COLUMNS, record));
   const countState = (state: string): number =>
     sumSessions(records.filter((record) => record.state === state));
 
-  const activeByWaitType: Record<string, number> = {};
+  const activeByWaitClass = { CPU: 0, IO: 0, Lock: 0, LWLock: 0, Client: 0, Other: 0 };
   for (const { state, waitType, sessionCount } of records) {
-    const key = waitType ?? NO_WAIT;
-    if (state === "active") activeByWaitType[key] = (activeByWaitType[key] ?? 0) + sessionCount;
+    if (state === "active") activeByWaitClass[getWaitClass(waitType)] += sessionCount;
   }
 
   const total = sumSessions(records);
-  const active = countState("active");
-  const idle = countState("idle");
-  const idleInTransaction = countState("idle in transaction");
   return {
     total,
-    active,
-    idle,
-    idleInTransaction,
-    other: total - active - idle - idleInTransaction,
+    active: countState("active"),
+    idle: countState("idle"),
+    idleInTransaction: countState("idle in transaction"),
     hidden: records.reduce((hidden, { visibleCount }) => hidden - visibleCount, total),
     untracked: countState("disabled"),
     waitingOnStandby: sumSessions(records.filter((record) => record.isWaitingOnStandby)),
-    activeByWaitType,
+    activeByWaitClass,
   };
 }

@@ -1,7 +1,5 @@
-import { bytesToHex } from "@noble/hashes/utils.js";
-
 import type { BindParameter } from "@/monitor/sql/statement";
-import { encodeUtf8 } from "@/utils/utf8";
+import { encodeUtf8Hex } from "@/utils/utf8";
 
 import { buildGroupKeySql, type GroupSelector } from "./connection-groups";
 import type { Session } from "./session";
@@ -47,6 +45,10 @@ export const DEFAULT_SESSION_FILTER: SessionFilter = {
   isDescending: true,
 };
 
+export function isSameFilter(left: SessionFilter, right: SessionFilter): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
+
 /** Folds ASCII letters only: the bytes may be invalid in the connected database's encoding. */
 function buildLowerCaseSql(byteaSql: string): string {
   return `decode(lower(encode(${byteaSql},'escape') collate "C"),'escape')`;
@@ -56,7 +58,7 @@ function buildConditionSql(bind: BindParameter, { scope, search, group }: Sessio
   const conditions = [SCOPE_SQL[scope]];
   if (group) conditions.push(`${buildGroupKeySql(group.dimension)}=${bind(group.key, "text")}`);
   if (search.trim() !== "") {
-    const term = `decode(${bind(bytesToHex(encodeUtf8(search.trim())), "text")},'hex')`;
+    const term = `decode(${bind(encodeUtf8Hex(search.trim()), "text")},'hex')`;
     const fields = "textsend(concat_ws(chr(1),pid,usename,datname,application_name,query))";
     conditions.push(`position(${buildLowerCaseSql(term)} in ${buildLowerCaseSql(fields)})>0`);
   }

@@ -35,7 +35,7 @@ export function startMonitor(server: { port: number }, options: Partial<MonitorO
   const monitor = new Monitor({
     client: new WireClient(nodeTransport),
     loadLogin: async () => ({
-      target: createTarget(server.port),
+      ...createTarget(server.port),
       password: LOGINS.superuser.password,
     }),
     getThresholds: () => DEFAULT_THRESHOLDS,
