@@ -1,1 +1,2 @@
 /// <reference types="nativewind/types" />
+/// <reference types="expo/types" />
