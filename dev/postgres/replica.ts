@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { findFreePort } from "@/dev/network/loopback";
+import { findFreePort, LOOPBACK_ADDRESS } from "@/dev/network/loopback";
 
 import { Cluster } from "./cluster";
 import { formatSettings, type ServerSettings } from "./configuration";
@@ -50,8 +50,9 @@ export async function startReplica(
     "--checkpoint=fast",
     "-Xfetch",
   ]);
+  const { user, password } = LOGINS.superuser;
   configureRecovery(replica, {
-    primary_conninfo: `${upstream.getUrl(LOGINS.superuser, upstreamPort)}&application_name=${name}`,
+    primary_conninfo: `host=${LOOPBACK_ADDRESS} port=${upstreamPort} user=${user} password=${password} application_name=${name}`,
     ...(slotName && { primary_slot_name: slotName }),
   });
   await replica.start();
