@@ -3,7 +3,7 @@ import { checkNativeProjects } from "./phone-build/check-native-projects";
 
 async function checkPhoneBuild(): Promise<void> {
   await checkNativeProjects();
-  checkBundles();
+  await checkBundles();
 }
 
 void checkPhoneBuild();

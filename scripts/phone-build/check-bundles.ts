@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
-import { runExpo } from "./expo-cli";
+import { runExpo } from "./run-expo";
 
 interface PlatformExport {
   bundle: string;
@@ -45,10 +45,10 @@ function checkBundle(platform: string, { bundle }: PlatformExport): void {
   assert(toolingSources.length === 0, `The ${platform} bundle holds ${toolingSources.join(", ")}`);
 }
 
-export function checkBundles(): void {
+export async function checkBundles(): Promise<void> {
   const platformArgs = ["--platform", "ios", "--platform", "android"];
   const outputArgs = ["--source-maps", "--dump-assetmap", "--output-dir", OUTPUT_DIRECTORY];
-  runExpo(["export", ...platformArgs, ...outputArgs]);
+  await runExpo(["export", ...platformArgs, ...outputArgs]);
 
   const metadata = readExportedJson<{ fileMetadata: Record<string, PlatformExport> }>(
     "metadata.json",

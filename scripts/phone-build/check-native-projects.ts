@@ -5,7 +5,7 @@ import path from "node:path";
 
 import { AndroidConfig } from "expo/config-plugins";
 
-import { runExpo } from "./expo-cli";
+import { runExpo } from "./run-expo";
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
@@ -70,7 +70,7 @@ export async function checkNativeProjects(): Promise<void> {
       cpSync(input, path.join(projectDirectory, input), { recursive: true });
     }
     symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
-    runExpo(["prebuild", projectDirectory, "--no-install"]);
+    await runExpo(["prebuild", projectDirectory, "--no-install"]);
 
     const appManifestPath = path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
     await checkPermissions(appManifestPath);
