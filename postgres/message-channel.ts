@@ -19,11 +19,11 @@ type Endpoint = Pick<TransportRequest, "host" | "port" | "trust">;
 /** One TLS connection as a queue of backend messages, with a deadline on every reply. */
 export class MessageChannel {
   serverVersionText = "";
+  closeReason: PgError | null = null;
 
   private readonly parser = new MessageParser();
   private readonly abortController = new AbortController();
   private connection: TlsConnection | null = null;
-  private closeReason: PgError | null = null;
   private queue: BackendMessage[] = [];
   private wakeReceiver: (() => void) | null = null;
   private deadlineTimer: ReturnType<typeof setTimeout> | undefined;

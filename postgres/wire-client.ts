@@ -102,7 +102,9 @@ export class WireClient implements PgClient {
     // Captured now, so that a queued batch can never run on a later connection.
     const channel = this.authenticatedChannel;
     return this.runExclusively(() => {
-      if (!channel?.isOpen) throw createPgError("not-connected");
+      if (!channel?.isOpen) {
+        throw createPgError("not-connected", { detail: channel?.closeReason?.detail ?? undefined });
+      }
       return closeOnFailure(channel, () => {
         channel.send(encodeBatch(statements));
         return receiveBatch(channel, statements.length);

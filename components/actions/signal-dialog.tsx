@@ -42,7 +42,7 @@ export function SignalDialog(): ReactElement | null {
     setIsSending(true);
     playHaptic("Warning");
     for (const { outcome, serverReason } of await monitor.signalSessions(kind, [session])) {
-      const isFailure = outcome !== "confirmed";
+      const isFailure = outcome !== "confirmed" && outcome !== "unverifiable";
       playHaptic(isFailure ? "Error" : "Success");
       presentToast({
         message: formatSignalOutcome(kind, outcome),

@@ -8,7 +8,6 @@ import { Card, CardHeader } from "@/components/ui/card";
 import { CardGrid } from "@/components/ui/card-grid";
 import { Caption, Typography } from "@/components/ui/typography";
 import { useSnapshot } from "@/hooks/use-monitor";
-import type { SubjectName } from "@/monitor/poll/readings";
 import { formatBytes, formatNumber, formatPercent } from "@/utils/format";
 
 const MAX_LISTED_DATABASES = 8;
@@ -16,63 +15,65 @@ const MAX_LISTED_DATABASES = 8;
 interface Rate {
   title: string;
   unit: string;
-  subject: SubjectName;
   selectValue: ValueSelector;
   formatValue(value: number | null): string;
 }
 
 const RATES: Rate[] = [
   {
+    title: "Transactions",
+    unit: " /s",
+    selectValue: ({ throughput }) => throughput?.rates.tps,
+    formatValue: formatNumber,
+  },
+  {
     title: "Cache hit ratio",
-    unit: "of block reads",
-    subject: "throughput",
+    unit: "",
     selectValue: ({ throughput }) => throughput?.rates.cacheHitRatio,
     formatValue: formatPercent,
   },
   {
     title: "WAL",
-    unit: "per second",
-    subject: "walPosition",
+    unit: " /s",
     selectValue: ({ walPosition }) => walPosition?.bytesPerSecond,
     formatValue: formatBytes,
   },
   {
     title: "Rollbacks",
-    unit: "per second",
-    subject: "throughput",
+    unit: " /s",
     selectValue: ({ throughput }) => throughput?.rates.rollbacksPerSecond,
     formatValue: formatNumber,
   },
   {
     title: "Deadlocks",
-    unit: "per second",
-    subject: "throughput",
+    unit: " /s",
     selectValue: ({ throughput }) => throughput?.rates.deadlocksPerSecond,
     formatValue: formatNumber,
   },
   {
     title: "Temp files",
-    unit: "per second",
-    subject: "throughput",
+    unit: " /s",
     selectValue: ({ throughput }) => throughput?.rates.tempBytesPerSecond,
     formatValue: formatBytes,
   },
 ];
 
 function RateCard({ rate }: { rate: Rate }): ReactElement {
-  const { title, unit, subject, selectValue, formatValue } = rate;
-  const value = useSnapshot(selectValue);
-  if (value === undefined) return <SubjectLimitation subject={subject} title={title} />;
+  const { title, unit, selectValue, formatValue } = rate;
+  const value = useSnapshot(selectValue) ?? null;
   return (
     <Card className="grow" testID={`rate-${title}`}>
-      <CardHeader title={title} dotTone="info" note={unit} />
+      <CardHeader title={title} dotTone="info" />
       <HistoryChart
         name={title}
         series={[{ tone: "info", selectValue }]}
         formatValue={formatValue}
         height={44}
       />
-      <Typography variant="title">{formatValue(value)}</Typography>
+      <Typography variant="title">
+        {formatValue(value)}
+        {value !== null && <Caption>{unit}</Caption>}
+      </Typography>
     </Card>
   );
 }
@@ -80,7 +81,7 @@ function RateCard({ rate }: { rate: Rate }): ReactElement {
 function DatabaseRatesCard(): ReactElement {
   const databaseRates = useSnapshot((snapshot) => snapshot.throughput?.databaseRates);
   return (
-    <Card className="grow" testID="database-rates">
+    <Card testID="database-rates">
       <CardHeader title="TPS per database" dotTone="info" note="busiest first" />
       {databaseRates?.slice(0, MAX_LISTED_DATABASES).map(({ name, tps }) => (
         <View key={name} accessible className="flex-row justify-between gap-4">
@@ -95,11 +96,15 @@ function DatabaseRatesCard(): ReactElement {
 
 export function RateCards(): ReactElement {
   return (
-    <CardGrid>
-      {RATES.map((rate) => (
-        <RateCard key={rate.title} rate={rate} />
-      ))}
+    <>
+      <CardGrid isCompact>
+        {RATES.map((rate) => (
+          <RateCard key={rate.title} rate={rate} />
+        ))}
+      </CardGrid>
+      <SubjectLimitation subject="throughput" title="Rates" />
+      <SubjectLimitation subject="walPosition" title="WAL" />
       <DatabaseRatesCard />
-    </CardGrid>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { SqlText } from "@/components/sql/sql-text";
 import { Card } from "@/components/ui/card";
 import { Caption, Typography } from "@/components/ui/typography";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { usePressedValue } from "@/hooks/use-pressed-value";
 import type { Blocker } from "@/monitor/locks/lock-graph";
 import {
   createRollbackSql,
@@ -34,11 +35,14 @@ function SessionLink({
   children: ReactNode;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const pressHandlers = usePressedValue(session, (pressed) => {
+    if (pressed) navigation.push("QueryDetail", { session: pressed });
+  });
   return (
     <Pressable
       role="button"
       disabled={!session}
-      onPress={() => session && navigation.push("QueryDetail", { session })}
+      {...pressHandlers}
       className="min-h-touch justify-center gap-0.5 active:opacity-70"
     >
       {children}
@@ -76,6 +80,7 @@ function BlockerNode({ blocker, note }: { blocker: Blocker; note: string }): Rea
 
 function WaiterNode({ row }: { row: LockTreeRow }): ReactElement {
   const { depth, group, session, waiterCount } = row;
+  const groupPrefix = waiterCount > 1 ? "up to " : "";
   return (
     <View
       className="border-l-2 border-line pl-3"
@@ -86,7 +91,7 @@ function WaiterNode({ row }: { row: LockTreeRow }): ReactElement {
           <Typography variant="label">{formatRowTitle(row)}</Typography>
           <DurationLabel
             seconds={group.waitSec}
-            prefix={group.isWaitTimeKnown ? (waiterCount > 1 ? "up to " : "") : "over "}
+            prefix={group.isWaitTimeKnown ? groupPrefix : "over "}
           />
         </View>
         {session && <SqlText sql={session.preview} numberOfLines={1} />}

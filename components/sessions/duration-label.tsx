@@ -7,16 +7,21 @@ import { useSettings } from "@/hooks/use-stores";
 import { getDurationSeverity } from "@/monitor/sessions/session";
 import { formatDuration } from "@/utils/format";
 
+interface DurationLabelProps {
+  seconds: number | null;
+  prefix?: string;
+  /** The time since an idle session's last statement is no problem, however long. */
+  isNeutral?: boolean;
+}
+
 /** The icon repeats the colour's meaning for those who cannot tell the colours apart. */
 export function DurationLabel({
   seconds,
   prefix = "",
-}: {
-  seconds: number | null;
-  prefix?: string;
-}): ReactElement {
+  isNeutral,
+}: DurationLabelProps): ReactElement {
   const thresholds = useSettings();
-  const tone = seconds === null ? "muted" : getDurationSeverity(seconds, thresholds);
+  const tone = seconds === null || isNeutral ? "muted" : getDurationSeverity(seconds, thresholds);
   return (
     <View className="flex-row items-center gap-1">
       {tone === "warning" && <Icon name="warning" size={14} tone={tone} />}

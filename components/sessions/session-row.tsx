@@ -41,7 +41,7 @@ export function SessionRow({ session, isSelected = false, onOpen }: SessionRowPr
         <View className="flex-1 flex-row">
           <StateBadge state={state} />
         </View>
-        <DurationLabel seconds={durationSec} />
+        <DurationLabel seconds={durationSec} isNeutral={state === "idle"} />
       </View>
       <View>
         <SqlText sql={preview || " "} numberOfLines={1} />

@@ -30,7 +30,7 @@ export function StatementStatus({ followed, onOpen }: StatementStatusProps): Rea
       <View className="flex-row items-center justify-between gap-2">
         <StateBadge state={current ? current.state : "gone"} />
         {progress === "unchanged" ? (
-          <DurationLabel seconds={statement.durationSec} />
+          <DurationLabel seconds={statement.durationSec} isNeutral={statement.state === "idle"} />
         ) : (
           <Caption className="shrink">last seen at {formatDuration(statement.durationSec)}</Caption>
         )}

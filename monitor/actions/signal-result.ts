@@ -6,6 +6,8 @@ export type SignalOutcome =
   /** The signal was sent, and the statement or session was then seen to have ended. */
   | "confirmed"
   | "unconfirmed"
+  /** The cancel was sent to a session whose state this role cannot see. */
+  | "unverifiable"
   | "gone"
   | "statement-ended"
   | "not-permitted"
@@ -26,6 +28,7 @@ export function formatSignalOutcome(kind: SignalKind, outcome: SignalOutcome): s
   const messages: Record<SignalOutcome, string> = {
     confirmed: isCancel ? "Query cancelled" : "Session terminated",
     unconfirmed: `Signal sent, but the ${isCancel ? "query" : "session"} has not ended yet`,
+    unverifiable: "Cancel sent. This role cannot see whether the query ended",
     gone: "Process already gone",
     "statement-ended": "That query has already ended, so nothing was cancelled",
     "not-permitted": "Not permitted: requires superuser or pg_signal_backend",

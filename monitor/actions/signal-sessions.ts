@@ -1,5 +1,5 @@
 import { runStatements } from "@/monitor/poll/run-statements";
-import type { Session } from "@/monitor/sessions/session";
+import { isHidden, type Session } from "@/monitor/sessions/session";
 import { buildMicrosecondsSql } from "@/monitor/sql/fragments";
 import { type BindParameter, createStatement } from "@/monitor/sql/statement";
 import { convertToPgError } from "@/postgres/error-catalog";
@@ -28,10 +28,12 @@ function buildTargetCondition(bind: BindParameter, kind: SignalKind, session: Se
 }
 
 function createSignalStatement(kind: SignalKind, session: Session): Statement {
+  const sentOutcome: SignalOutcome =
+    kind === "cancel" && isHidden(session) ? "unverifiable" : "unconfirmed";
   return createStatement(
     (bind) => `select case
         when not (${buildTargetCondition(bind, kind, session)}) then 'statement-ended'
-        when pg_${kind}_backend(pid) then 'unconfirmed' else 'gone' end
+        when pg_${kind}_backend(pid) then '${sentOutcome}' else 'gone' end
       from ${buildSessionSource(bind, session)}`,
   );
 }

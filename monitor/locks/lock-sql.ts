@@ -147,7 +147,14 @@ const EDGES_CTES = `queues as (
     from (select *,rank() over(partition by target,mode order by held_mode is null) from edges) e
     where rank=1 group by 1,2)`;
 
-/** Groups that hold a blocker rank first, so the cap cuts leaves and keeps the paths to roots. */
+/** How many steps each blocker is from a root, which is a blocker that waits on nothing. */
+const DEPTHS_CTE = `depths(blocker_id,depth) as (
+  select blocker_id,0 from edges where blocker_id not in (select pid from waiters)
+  union
+  select pid,depth+1 from depths join edges using(blocker_id) join waiters using(target,mode)
+  where depth<${MAX_GROUPS} and pid in (select blocker_id from edges))`;
+
+/** Groups that hold a blocker rank first, nearest the root first, so the cap never cuts off a root. */
 function buildGroupsCte(openPidSql: string): string {
   const isNotable = `(pid=${openPidSql} or pid in (select blocker_id from edges))`;
   return `wait_groups as (
@@ -155,9 +162,11 @@ function buildGroupsCte(openPidSql: string): string {
       min(wait_start) wait_start,(array_agg(pid order by wait_start,pid))[1] first_pid,
       (array_agg(virtualtransaction order by wait_start,pid))[1] first_xact,
       array_agg(pid) filter(where ${isNotable}) notable_pids,
-      row_number() over(order by bool_or(${isNotable}) desc,count(*) desc,min(wait_start),min(pid))
-        group_rank
-    from waiters join blockers using(target,mode) group by 1,2,3,4,5,6)`;
+      row_number() over(order by bool_or(${isNotable}) desc,min(depth),count(*) desc,
+        min(wait_start),min(pid)) group_rank
+    from waiters join blockers using(target,mode)
+      left join (select blocker_id pid,min(depth) as depth from depths group by 1) d using(pid)
+    group by 1,2,3,4,5,6)`;
 }
 
 /**
@@ -172,8 +181,9 @@ export function buildLockGraphSql(
   const describedPids = `array(
     select unnest(blocker_ids[1:${MAX_DESCRIBED_BLOCKERS}]||first_pid) from wait_groups
     where group_rank<=${MAX_DESCRIBED_GROUPS})`;
-  return `with ${buildSessionsCte(versionNumber)},${LOCKS_CTE},${PREPARED_CTE},
-      ${buildWaitersCte(versionNumber)},${EDGES_CTES},${buildGroupsCte(bind(openPid ?? 0, "int"))}
+  return `with recursive ${buildSessionsCte(versionNumber)},${LOCKS_CTE},${PREPARED_CTE},
+      ${buildWaitersCte(versionNumber)},${EDGES_CTES},${DEPTHS_CTE},
+      ${buildGroupsCte(bind(openPid ?? 0, "int"))}
     select ${buildRecordSql(LOCK_GRAPH_COLUMNS)},null::bytea,null::bytea
     union all select * from (${buildSessionRowsSql(bind, describedPids)}) described
     where exists(select from waiters)`;
