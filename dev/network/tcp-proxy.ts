@@ -50,7 +50,7 @@ export class TcpProxy {
     return this.clients.size;
   }
 
-  /** Buffers traffic in both directions until the returned function is called. */
+  /** Stalls both directions, with back-pressure, until the returned function is called. */
   suspendTraffic(): () => void {
     let resumeTraffic = (): void => {};
     this.suspension = new Promise((resolve) => (resumeTraffic = resolve));
@@ -84,7 +84,9 @@ export class TcpProxy {
       const dueAtMs = atMs + this.oneWayDelayMs;
       const segmentSize = this.splitsReplies && direction === "reply" ? 1 : chunk.length;
       pendingWrites = pendingWrites.then(async () => {
+        source.pause();
         await this.suspension;
+        source.resume();
         if (dueAtMs > performance.now()) await sleep(dueAtMs - performance.now());
         for (let offset = 0; offset < chunk.length; offset += segmentSize) {
           sink.write(chunk.subarray(offset, offset + segmentSize));

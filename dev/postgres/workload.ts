@@ -66,3 +66,17 @@ export function startWorkload(cluster: Cluster): void {
     cluster.spawnClient("pgbench", createPgbenchArguments(cluster, workload, 86_400));
   }
 }
+
+/** Fills pg_stat_statements. Statements that differ only in literals would share one entry. */
+export async function runDistinctStatements(cluster: Cluster, count: number): Promise<void> {
+  const columns = ["id", "customer_id", "status", "total", "placed_at"];
+  const session = await cluster.openSession();
+  for (let index = 0; index < count; index += 1) {
+    const selectList = Array.from(
+      index.toString(columns.length),
+      (digit) => columns[Number(digit)],
+    );
+    await session.runSql(`SELECT ${selectList.join(", ")} FROM orders WHERE id = 1`);
+  }
+  await cluster.closeSessions([session]);
+}

@@ -1,4 +1,4 @@
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 
 import { DEFAULT_THRESHOLDS, type Thresholds } from "@/constants/thresholds";
 import { nodeTransport } from "@/dev/network/node-transport";
@@ -47,4 +47,8 @@ export function startMonitor(server: { port: number }, options: Partial<MonitorO
   onTestFinished(() => monitor.setConditions({ isOpen: false }));
   monitor.setConditions({ isOpen: true });
   return monitor;
+}
+
+export async function expectStatus(monitor: Monitor, status: string) {
+  await expect.poll(() => monitor.state.status).toBe(status);
 }
