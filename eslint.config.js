@@ -67,6 +67,11 @@ module.exports = defineConfig([
           selector: "JSXAttribute[name.name='style'] > JSXExpressionContainer > :function",
           message: "NativeWind drops function styles on native. Use active: classes.",
         },
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='className']) > JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrayExpression",
+          message: "NativeWind appends to a style array, so a memoized one keeps old classes.",
+        },
       ],
     },
   },

@@ -84,13 +84,18 @@ export class AppDriver {
       })),
       indexedDB: [{ name: "keychain", version: 1, stores: [keychainStore] }],
     };
+    // A running app would block the replacement of its IndexedDB databases.
+    await this.page.goto("about:blank");
     await this.page.context().setStorageState({ cookies: [], origins: [originState] });
     await this.page.goto(this.url);
   }
 
   /** Starts the app with one saved server, opens it and waits until it is live. */
-  async launchDashboard(server: SavedServer, settings?: Partial<Settings>): Promise<void> {
-    await this.launch([server], settings);
+  async launchDashboard(
+    { port }: { port: number },
+    { server, settings }: { server?: Partial<SavedServer>; settings?: Partial<Settings> } = {},
+  ): Promise<void> {
+    await this.launch([{ ...server, port }], settings);
     await this.getByTestId("server-name").click();
     await this.waitForStatus("Live");
   }

@@ -2,15 +2,15 @@ import { useMemo, useState } from "react";
 
 import {
   isSameFilter,
+  SESSION_PAGE_SIZE,
   type SessionFilter,
   type SessionPage,
 } from "@/monitor/sessions/session-page";
 
 import { useMonitorState, useScreenRequest } from "./use-monitor";
 
-/** A page starts one or two steps above the first visible row, and covers a tablet's height. */
-const PAGE_STEP = 8;
-export const SESSION_PAGE_SIZE = 4 * PAGE_STEP;
+/** A page starts one or two steps above the first visible row. */
+const PAGE_STEP = SESSION_PAGE_SIZE / 4;
 
 interface SessionPageState {
   /** After a change of filter, the previous page stays until the new one arrives. */

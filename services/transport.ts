@@ -1,3 +1,5 @@
+import { listPemBodies } from "@/utils/pem";
+
 /** Which certificate chains the TLS handshake accepts. */
 export type ChainTrust =
   | { kind: "any" }
@@ -87,23 +89,15 @@ export function getServerName(host: string): string | undefined {
   return isDnsName && !/^[\d.]+$/.test(name) ? name : undefined;
 }
 
-const PEM_BEGIN = "-----BEGIN CERTIFICATE-----";
-const PEM_BODY_PATTERN = /^([A-Za-z\d+/]+={0,2})-----ENDCERTIFICATE-----/;
-
 /**
  * Returns the base64 DER of each certificate in `pem`, or throws `invalid-ca-bundle`. TLS providers
  * differ on comments and damaged blocks, so transports never pass them the PEM text.
  */
 export function splitCaBundle(pem: string): string[] {
-  const blocks = pem.split(PEM_BEGIN).slice(1);
-  if (blocks.length === 0) {
-    throw new TransportError("invalid-ca-bundle", `No ${PEM_BEGIN} line was found`);
-  }
-  return blocks.map((block, index) => {
-    const body = PEM_BODY_PATTERN.exec(block.replace(/\s/g, ""))?.[1];
-    if (body === undefined || body.length % 4 !== 0) {
-      throw new TransportError("invalid-ca-bundle", `Certificate ${index + 1} is not valid PEM`);
-    }
-    return body;
+  const bodies = listPemBodies(pem);
+  if (bodies.length === 0) throw new TransportError("invalid-ca-bundle", "No certificate was found");
+  return bodies.map((body, index) => {
+    if (body !== null) return body;
+    throw new TransportError("invalid-ca-bundle", `Certificate ${index + 1} is not valid PEM`);
   });
 }

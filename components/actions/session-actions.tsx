@@ -5,7 +5,9 @@ import { Button } from "@/components/ui/button";
 import { Caption } from "@/components/ui/typography";
 import { useCanAct } from "@/hooks/use-can-act";
 import { useMonitorState } from "@/hooks/use-monitor";
+import type { SignalKind } from "@/monitor/actions/signal-result";
 import { isIdle, type Session } from "@/monitor/sessions/session";
+import { playHaptic } from "@/utils/haptics";
 
 interface SessionActionsProps {
   session: Session;
@@ -24,6 +26,11 @@ export function SessionActions({
   const canAct = useCanAct();
   if (!canAct) return null;
 
+  function requestSignal(kind: SignalKind): void {
+    playHaptic("Warning");
+    setPendingSignal({ kind, session });
+  }
+
   const labelSuffix = showsPid ? ` ${session.pid}` : "";
   return (
     <>
@@ -40,14 +47,14 @@ export function SessionActions({
             variant="outline"
             className="flex-1"
             isDisabled={isIdle(session) || hasStatementEnded}
-            onPress={() => setPendingSignal({ kind: "cancel", session })}
+            onPress={() => requestSignal("cancel")}
           />
         )}
         <Button
           label={`Terminate${labelSuffix}`}
           variant="destructive"
           className="flex-1"
-          onPress={() => setPendingSignal({ kind: "terminate", session })}
+          onPress={() => requestSignal("terminate")}
         />
       </View>
     </>

@@ -40,7 +40,6 @@ export function SignalDialog(): ReactElement | null {
 
   async function sendSignal(): Promise<void> {
     setIsSending(true);
-    playHaptic("Warning");
     for (const { outcome, serverReason } of await monitor.signalSessions(kind, [session])) {
       const isFailure = outcome !== "confirmed" && outcome !== "unverifiable";
       playHaptic(isFailure ? "Error" : "Success");

@@ -10,10 +10,10 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Caption, Typography } from "@/components/ui/typography";
 import type { TlsMode, TrustBasis } from "@/postgres/pg-client";
 import { getTrustBasis, isVerified } from "@/postgres/tls/tls-policy";
-import { countCertificates } from "@/servers/ca-bundle";
 import { createCaBundleChanges } from "@/servers/server";
 import { NEW_SERVER_DRAFT } from "@/servers/server-form";
 import { formatCount } from "@/utils/format";
+import { countCertificates } from "@/utils/pem";
 
 import { type ServerForm, setFormValues } from "./server-form-methods";
 

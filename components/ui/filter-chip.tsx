@@ -12,19 +12,13 @@ interface FilterChipProps {
   onToggle(): void;
 }
 
-/** Paper's Chip is 32 pt tall and reports no checked state, so the wrapper is the control. */
+/** Paper's Chip is 32 pt tall and reports no checked state, so the control lies over it. */
 export function FilterChip({ label, isSelected, onToggle }: FilterChipProps): ReactElement {
   const palette = usePalette();
   const tone = isSelected ? "screen" : "ink";
   return (
-    <Pressable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onToggle}
-      className="-my-1 min-h-touch shrink justify-center active:opacity-70"
-    >
-      <View aria-hidden className="pointer-events-none">
+    <View className="-my-1 min-h-touch shrink justify-center">
+      <View aria-hidden>
         <Chip
           compact
           icon={() => (
@@ -36,6 +30,13 @@ export function FilterChip({ label, isSelected, onToggle }: FilterChipProps): Re
           {label}
         </Chip>
       </View>
-    </Pressable>
+      <Pressable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={onToggle}
+        className="absolute inset-0 rounded-lg active:border active:border-outline"
+      />
+    </View>
   );
 }

@@ -28,12 +28,7 @@ export function ScreenHeader({
     >
       {hasBackButton && <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />}
       <View className="flex-1 pr-2">
-        <Typography
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          style={titleColour !== undefined && { color: titleColour }}
-        >
+        <Typography variant="title" role="heading" numberOfLines={1} colour={titleColour}>
           {title}
         </Typography>
         {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}

@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
-
 import { Caption, MAX_FONT_SCALE, Typography } from "./typography";
 
 export interface TextFieldProps extends TextInputProps {
@@ -24,7 +22,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? "border-info" : "border-line";
 
@@ -46,8 +43,7 @@ export function TextField({
           autoCorrect={false}
           spellCheck={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={palette.muted}
-          className="min-w-0 flex-1 self-stretch font-regular text-[15px] text-ink web:outline-none"
+          className="min-w-0 flex-1 self-stretch font-regular text-[15px] text-ink placeholder:text-muted web:outline-none"
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

@@ -24,29 +24,31 @@ const TONE_CLASSES = {
   "on-fill": "text-on-fill",
 };
 
-/** Tabular figures keep polled numbers from jumping. Ligatures would turn <> and != into signs. */
-const FONT_FEATURES: TextStyle = { fontVariant: ["tabular-nums", "no-contextual"] };
+/** Keeps polled numbers from jumping. */
+const TABULAR_FIGURES: TextStyle = { fontVariant: ["tabular-nums"] };
 export const MAX_FONT_SCALE = 2;
 
 export type Tone = keyof typeof TONE_CLASSES;
 
-interface TypographyProps extends TextProps {
+interface TypographyProps extends Omit<TextProps, "style"> {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
+  /** Overrides `tone`, for a server's own colour. */
+  colour?: string;
 }
 
 export function Typography({
   variant = "body",
   tone = "ink",
   className = "",
-  style,
+  colour,
   ...textProps
 }: TypographyProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-      style={[FONT_FEATURES, style]}
+      className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      style={colour ? { ...TABULAR_FIGURES, color: colour } : TABULAR_FIGURES}
       {...textProps}
     />
   );

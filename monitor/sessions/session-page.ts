@@ -37,6 +37,9 @@ export interface SessionPage {
   sessions: Session[];
 }
 
+/** Twice the rows that a large tablet shows, which leaves a margin for scrolling either way. */
+export const SESSION_PAGE_SIZE = 32;
+
 export const DEFAULT_SESSION_FILTER: SessionFilter = {
   scope: "not-idle",
   search: "",

@@ -66,3 +66,17 @@ export function getEditorValues(port: number) {
     Password: password,
   };
 }
+
+export function countAppConnections(cluster: Cluster) {
+  return cluster.selectValue(
+    "select count(*)::int from pg_stat_activity where application_name = 'Tuskwatch'",
+  );
+}
+
+/** Headless Chromium never hides a page, so this emulates the change that AppState listens to. */
+export function setPageVisibility(page: Page, state: "hidden" | "visible") {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, state);
+}

@@ -3,7 +3,8 @@ import { rootCertificates } from "node:tls";
 import { expect, test } from "vitest";
 
 import { createLoopbackIdentity } from "@/dev/postgres/certificates";
-import { countCertificates, MAX_CA_BUNDLE_BYTES, normalizeCaBundle } from "@/servers/ca-bundle";
+import { MAX_CA_BUNDLE_BYTES, normalizeCaBundle } from "@/servers/ca-bundle";
+import { countCertificates } from "@/utils/pem";
 
 const { caPem, privateKeyPem } = await createLoopbackIdentity();
 
