@@ -12,7 +12,6 @@ import { useStores } from "./use-stores";
 export function useMonitorLifecycle(store: StoreApi<MonitorStoreState>): void {
   const { services, appLockStore } = useStores();
   const monitor = useStore(store, (state) => state.monitor);
-  const returnToLive = useStore(store, (state) => state.returnToLive);
   const isLive = useStore(store, (state) => state.status === "live");
   const isOpen = useIsFocused();
   const isLocked = useIsAppLocked();
@@ -32,9 +31,9 @@ export function useMonitorLifecycle(store: StoreApi<MonitorStoreState>): void {
     monitor.setConditions({ isOpen: true, isPaused: false });
     return () => {
       monitor.setConditions({ isOpen: false });
-      returnToLive();
+      store.setState({ rewind: null, pendingSignal: null });
     };
-  }, [monitor, returnToLive, isOpen]);
+  }, [monitor, store, isOpen]);
 
   useEffect(() => (isLive ? services.wakeLock.acquire() : undefined), [services, isLive]);
 }

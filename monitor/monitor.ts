@@ -51,6 +51,8 @@ export class Monitor {
     isPaused: false,
   };
   private requests: ScreenRequests = {};
+  /** What the data on screen already answers, so that returning to a paused list keeps it. */
+  private answeredRequests: ScreenRequests = {};
   private changedRequests: ScreenRequests | null = null;
 
   constructor(private readonly options: MonitorOptions) {
@@ -96,7 +98,9 @@ export class Monitor {
   /** Adds a screen's part to every poll and reads it at once. Returns a function that removes it. */
   addRequest<Name extends RequestName>(name: Name, request: ScreenRequests[Name]): () => void {
     this.requests = { ...this.requests, [name]: request };
-    if (this.connection.isOpen) void this.readChangedRequest({ [name]: request });
+    if (this.connection.isOpen && this.answeredRequests[name] !== request) {
+      void this.readChangedRequest({ [name]: request });
+    }
     return () => {
       if (this.requests[name] === request) this.requests = { ...this.requests, [name]: undefined };
     };
@@ -130,7 +134,9 @@ export class Monitor {
 
   private runPoll(): Promise<void> {
     return this.connection.runConnected(async () => {
-      if (this.isRunning()) await this.poller.poll(this.requests);
+      if (!this.isRunning()) return;
+      this.answeredRequests = this.requests;
+      await this.poller.poll(this.requests);
     });
   }
 
@@ -151,6 +157,7 @@ export class Monitor {
   private async readChangedRequest(request: ScreenRequests): Promise<void> {
     const isReadQueued = this.changedRequests !== null;
     this.changedRequests = { ...this.changedRequests, ...request };
+    this.answeredRequests = { ...this.answeredRequests, ...request };
     if (isReadQueued) return;
     try {
       await this.connection.runConnected(() => {

@@ -30,5 +30,10 @@ export function createObservation(
 ): Observation {
   const { activity, statementsExtension, statementCounters, entryTexts, ...coreReadings } =
     readings;
-  return { ...coreReadings, server, activity: activity?.summary, limitations };
+  // In the poll where waits first appear, only the sessions have been read.
+  const locks = readings.locks && {
+    ...readings.locks,
+    waiterCount: readings.locks.waiterCount || (activity?.summary.counts.waitingOnLocks ?? 0),
+  };
+  return { ...coreReadings, server, activity: activity?.summary, locks, limitations };
 }

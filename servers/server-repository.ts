@@ -48,17 +48,25 @@ export class ServerRepository {
     return this.document.archive();
   }
 
+  /** Gives null for a password or CA bundle that cannot be read, so that it can be entered again. */
+  async loadEditableDraft(serverId: string): Promise<{ draft: ServerDraft; isComplete: boolean }> {
+    const server = this.getServer(serverId);
+    const { keychain, files } = this.services;
+    const [password, caBundlePem] = await Promise.all([
+      keychain.get(getPasswordKey(serverId)).catch(() => undefined),
+      server.caBundleHash && files.get(getCaBundleFileName(server.caBundleHash)).catch(() => null),
+    ]);
+    return {
+      draft: { ...getServerFields(server), password: password ?? null, caBundlePem },
+      isComplete: password !== undefined && (server.caBundleHash === null || caBundlePem !== null),
+    };
+  }
+
   /** Rejects when the CA bundle is missing, because the system roots would trust far more. */
   async loadDraft(serverId: string): Promise<ServerDraft> {
-    const server = this.getServer(serverId);
-    const [password, caBundlePem] = await Promise.all([
-      this.services.keychain.get(getPasswordKey(serverId)),
-      server.caBundleHash && this.services.files.get(getCaBundleFileName(server.caBundleHash)),
-    ]);
-    if (server.caBundleHash && !caBundlePem) {
-      throw new Error(`CA bundle ${server.caBundleHash} of server ${serverId} is missing`);
-    }
-    return { ...getServerFields(server), password, caBundlePem };
+    const { draft, isComplete } = await this.loadEditableDraft(serverId);
+    if (!isComplete) throw new Error(`The password or CA bundle of server ${serverId} is missing`);
+    return draft;
   }
 
   addServers(drafts: ServerDraft[]): Promise<void> {

@@ -13,6 +13,7 @@ export interface ServersState {
   loadServers(): Promise<void>;
   archiveUnreadableServers(): Promise<boolean>;
   loadDraft(serverId: string): Promise<ServerDraft>;
+  loadEditableDraft: ServerRepository["loadEditableDraft"];
   addServers(drafts: ServerDraft[]): Promise<boolean>;
   updateServer(serverId: string, draft: ServerDraft): Promise<boolean>;
   patchServer(serverId: string, changes: Partial<ServerDraft>): Promise<boolean>;
@@ -45,6 +46,7 @@ export function createServersStore(
       archiveUnreadableServers: () =>
         publishChange(repository.archiveUnreadableServers().then(get().loadServers)),
       loadDraft: (serverId) => repository.loadDraft(serverId),
+      loadEditableDraft: (serverId) => repository.loadEditableDraft(serverId),
       addServers: (drafts) => publishChange(repository.addServers(drafts)),
       updateServer: (serverId, draft) => publishChange(repository.updateServer(serverId, draft)),
       patchServer: (serverId, changes) =>

@@ -10,12 +10,15 @@ import { credentialsSchema } from "@/servers/server-form";
 
 interface CredentialsDialogProps {
   server: Server;
+  /** Why the last attempt failed, if there was one. */
+  refusal: string | null;
   onResolve(changes: Partial<ServerDraft>): void;
   onDismiss(): void;
 }
 
 export function CredentialsDialog({
   server,
+  refusal,
   onResolve,
   onDismiss,
 }: CredentialsDialogProps): ReactElement {
@@ -35,6 +38,7 @@ export function CredentialsDialog({
       dismissLabel="Not now"
       onDismiss={onDismiss}
     >
+      {refusal !== null && <Typography tone="critical">{refusal}</Typography>}
       <Typography tone="muted">The password is kept in the keychain of this device.</Typography>
       <FormField control={control} name="user" label="User" autoFocus={server.user === ""} />
       <FormField

@@ -23,7 +23,11 @@ export function LoginPrompts(): ReactElement | null {
 
   const handlers = { onResolve: saveAndRetry, onDismiss: () => setDismissedError(error) };
   return needsCredentials(error) ? (
-    <CredentialsDialog server={server} {...handlers} />
+    <CredentialsDialog
+      server={server}
+      refusal={error.kind === "wrong-password" ? error.message : null}
+      {...handlers}
+    />
   ) : (
     <CertificateSheet error={error} tlsMode={server.tlsMode} {...handlers} />
   );

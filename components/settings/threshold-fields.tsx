@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { FormField } from "@/components/ui/form-field";
 import { Caption, SectionTitle } from "@/components/ui/typography";
+import type { Thresholds } from "@/constants/thresholds";
 import { useStores } from "@/hooks/use-stores";
 import { createThresholdsFormValues, thresholdsFormSchema } from "@/store/settings-schema";
 
@@ -16,10 +17,13 @@ export function ThresholdFields(): ReactElement {
     defaultValues: createThresholdsFormValues(settings),
   });
 
+  const [thresholdsAtFocus, setThresholdsAtFocus] = useState<Thresholds | null>(null);
+
+  // Typing "60" away passes through "6", which must not stay in force if the field ends up invalid.
   function applyValidValues(): void {
     void trigger();
-    const result = thresholdsFormSchema.safeParse(getValues());
-    if (result.success) void updateSettings(result.data);
+    const thresholds = thresholdsFormSchema.safeParse(getValues()).data ?? thresholdsAtFocus;
+    if (thresholds) void updateSettings(thresholds);
   }
 
   const fieldProps = {
@@ -27,6 +31,8 @@ export function ThresholdFields(): ReactElement {
     inputMode: "numeric",
     returnKeyType: "done",
     className: "min-w-[130px] flex-1",
+    onFocus: () =>
+      setThresholdsAtFocus(thresholdsFormSchema.parse(createThresholdsFormValues(settings))),
     onChangeText: applyValidValues,
   } as const;
 

@@ -19,6 +19,7 @@ export function TextField({
   leading,
   trailing,
   className = "",
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -44,7 +45,10 @@ export function TextField({
           spellCheck={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="min-w-0 flex-1 self-stretch font-regular text-[15px] text-ink placeholder:text-muted web:outline-none"
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

@@ -33,6 +33,8 @@ export class TcpProxy {
   /** Bytes in these directions are discarded while the sockets stay open. */
   droppedDirections: Transfer["direction"][] = [];
   splitsReplies = false;
+  /** The loopback address that the target sees as its client. */
+  sourceAddress = LOOPBACK_ADDRESS;
 
   private suspension = Promise.resolve();
   private readonly clients = new Set<Socket>();
@@ -70,7 +72,12 @@ export class TcpProxy {
     this.acceptedConnectionCount += 1;
     this.clients.add(client);
     client.on("close", () => this.clients.delete(client));
-    const target = connect({ host: LOOPBACK_ADDRESS, port: this.targetPort, noDelay: true });
+    const target = connect({
+      host: LOOPBACK_ADDRESS,
+      port: this.targetPort,
+      localAddress: this.sourceAddress,
+      noDelay: true,
+    });
     this.forwardTraffic(client, target, "request");
     this.forwardTraffic(target, client, "reply");
   }

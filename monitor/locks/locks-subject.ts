@@ -1,12 +1,13 @@
 import {
   createSingleRecordQuery,
   POLL_INTERVAL_MS,
+  type PollContext,
   type Subject,
   type SubjectQuery,
 } from "@/monitor/poll/subject";
 import { decodeSessionRows } from "@/monitor/sessions/session-sql";
 import { type Columns, decodeRecord, decodeRow } from "@/monitor/sql/columns";
-import { getElapsedSeconds } from "@/monitor/sql/fragments";
+import { getElapsedSeconds, VERSIONS } from "@/monitor/sql/fragments";
 import { createStatement } from "@/monitor/sql/statement";
 import type { Row } from "@/postgres/pg-client";
 
@@ -85,12 +86,25 @@ function decodeLocks(rows: Row[], nowUs: number, previousGraph: LockGraph): Lock
   };
 }
 
+/** Reading pg_locks takes every lock partition, so it is skipped while the sessions rule out waits. */
+function mayHaveWaiters({ versionNumber, previous, previousServer }: PollContext): boolean {
+  const counts = previous.activity?.summary.counts;
+  // Before PostgreSQL 10, pg_stat_activity misses some lock waits.
+  if (!counts || !previousServer || versionNumber < VERSIONS.v10) return true;
+  return (
+    previous.locks?.waiterCount !== 0 ||
+    counts.waitingOnLocks + counts.hidden + counts.untracked > 0
+  );
+}
+
 export const locksSubject: Subject<Locks> = {
   requestNames: ["locks", "openSession"],
-  getIntervalMs: () => POLL_INTERVAL_MS,
+  getIntervalMs: (context) => (mayHaveWaiters(context) ? POLL_INTERVAL_MS : null),
   createQuery({ versionNumber, requests, previous, previousServer }) {
     // The graph is read only while something waits, and when there is no recent count to tell.
-    if (previousServer && previous.locks?.waiterCount === 0) return WAITER_COUNT_QUERY;
+    const hadNoWaiters =
+      previous.locks?.waiterCount === 0 && !previous.activity?.summary.counts.waitingOnLocks;
+    if (previousServer && hadNoWaiters) return WAITER_COUNT_QUERY;
     return {
       statement: createStatement((bind) =>
         buildLockGraphSql(bind, versionNumber, requests.openSession?.pid),

@@ -107,7 +107,7 @@ export class Poller {
     const { streams } = this.reader.readings;
     if (!streams) return;
     const replicas = streams.replicas.filter(({ key }) => !this.dismissedStreamKeys.has(key));
-    this.reader.readings = { ...this.reader.readings, streams: { ...streams, replicas } };
+    this.reader.replaceReading("streams", { ...streams, replicas });
   }
 
   private createContext(requests: ScreenRequests): PollContext {
@@ -115,7 +115,7 @@ export class Poller {
       versionNumber: getVersionNumber(this.client),
       thresholds: this.getThresholds(),
       requests,
-      previous: this.reader.readings,
+      previous: this.reader.lastGoodReadings,
       previousServer: this.followsGap ? null : (this.data.snapshot?.server ?? null),
       statementTexts: this.data.statementTexts,
     };

@@ -69,6 +69,8 @@ async function runQueries(
 export class SubjectReader {
   readings: Readings = {};
   limitations: Limitations = {};
+  /** Unlike `readings`, it outlasts a failure, so vanished replicas and totals are not forgotten. */
+  lastGoodReadings: Readings = {};
 
   private readonly lastReadTimes = new Map<SubjectName, number>();
   private readonly retryTimes = new Map<SubjectName, number>();
@@ -77,6 +79,8 @@ export class SubjectReader {
 
   readDueSubjects(context: PollContext): Promise<ServerInfo> {
     const nowMs = performance.now();
+    // The operator may have run a GRANT while away.
+    if (context.previousServer === null) this.retryTimes.clear();
     return this.readSubjects(context, (name, intervalMs) => {
       const elapsedMs = nowMs - (this.lastReadTimes.get(name) ?? -Infinity);
       const isEveryPoll = intervalMs <= POLL_INTERVAL_MS || context.previousServer === null;
@@ -88,6 +92,11 @@ export class SubjectReader {
     return this.readSubjects(context, (name) =>
       requestNames.some((requestName) => SUBJECTS[name].requestNames?.includes(requestName)),
     );
+  }
+
+  replaceReading(name: SubjectName, value: unknown): void {
+    this.readings = { ...this.readings, [name]: value };
+    this.lastGoodReadings = { ...this.lastGoodReadings, [name]: value };
   }
 
   private async readSubjects(
@@ -147,7 +156,7 @@ export class SubjectReader {
   }
 
   private storeReading(name: SubjectName, value: unknown): void {
-    this.readings = { ...this.readings, [name]: value };
+    this.replaceReading(name, value);
     this.limitations = { ...this.limitations, [name]: undefined };
     this.retryTimes.delete(name);
   }

@@ -12,6 +12,13 @@ export interface Streams {
   hiddenCount: number;
 }
 
+/**
+ * The same rows as pg_stat_replication without its scan of every session. The view itself is
+ * used until the role is known to have access to it, so that a revoked view stays refused.
+ */
+const WAL_SENDERS_SQL = `pg_stat_get_wal_senders() sender,
+  lateral (select application_name,client_addr from pg_stat_get_activity(sender.pid)) client`;
+
 function getColumns(versionNumber: number): Columns<StreamRecord> {
   return {
     pid: "pid",
@@ -43,10 +50,11 @@ function isPartOfBackup(record: StreamRecord, backups: StreamRecord[]): boolean 
 
 export const streamsSubject: Subject<Streams> = {
   getIntervalMs: () => POLL_INTERVAL_MS,
-  createQuery: ({ versionNumber, previous, thresholds }) =>
+  createQuery: ({ versionNumber, previous, previousServer, thresholds }) =>
     createRecordQuery(
       getColumns(versionNumber),
-      "pg_stat_replication order by application_name,client_addr,pid",
+      `${previousServer?.canReadReplicationView ? WAL_SENDERS_SQL : "pg_stat_replication"}
+       order by application_name,client_addr,pid`,
       (records, { nowUs, readings }) => {
         const visibleRecords = records.filter(({ state }) => state !== null);
         const hiddenCount = records.length - visibleRecords.length;

@@ -13,6 +13,7 @@ interface ServerRecord {
   queryBufferBytes: number;
   synchronousStandbyNames: string;
   synchronousCommit: string;
+  canReadReplicationView: boolean;
 }
 
 export interface ServerInfo extends Omit<ServerRecord, "nowUs"> {
@@ -34,6 +35,7 @@ function getColumns(versionNumber: number): Columns<ServerRecord> {
         : `${queryBufferSize}::int`,
     synchronousStandbyNames: "current_setting('synchronous_standby_names')",
     synchronousCommit: "current_setting('synchronous_commit')",
+    canReadReplicationView: "has_table_privilege('pg_stat_replication','select')",
   };
 }
 

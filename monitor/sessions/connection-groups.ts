@@ -2,6 +2,7 @@ import { buildRecordListSql, type Columns, decodeRecord } from "@/monitor/sql/co
 import { encodeUtf8Hex } from "@/utils/utf8";
 
 import type { StateCounts } from "./session-counts";
+import { NAMED_SESSIONS_SQL } from "./session-sql";
 
 export const MAX_GROUPS = 100;
 
@@ -56,7 +57,7 @@ export function buildGroupKeySql(dimension: GroupDimension): string {
 export function buildGroupListSql(dimension: GroupDimension): string {
   return buildRecordListSql(
     GROUP_COLUMNS,
-    `(select ${buildNameSql(dimension)} group_name,state from sessions where is_client) clients
+    `(select ${buildNameSql(dimension)} group_name,state from ${NAMED_SESSIONS_SQL} where is_client) clients
      group by group_name order by count(*) desc,textsend(group_name) limit ${MAX_GROUPS}`,
   );
 }

@@ -17,10 +17,13 @@ export interface SessionCounts extends StateCounts {
   /** Sessions with track_activities off. They count as "other". */
   untracked: number;
   waitingOnStandby: number;
+  /** Includes the server's own processes, such as a standby's replay. */
+  waitingOnLocks: number;
   activeByWaitClass: Record<WaitClass, number>;
 }
 
 interface CountRecord {
+  isClient: boolean | null;
   state: string | null;
   waitType: string | null;
   isWaitingOnStandby: boolean | null;
@@ -29,6 +32,7 @@ interface CountRecord {
 }
 
 const COUNT_COLUMNS: Columns<CountRecord> = {
+  isClient: "is_client",
   state: "state",
   waitType: "wait_event_type",
   isWaitingOnStandby: "wait_event='SyncRep'",
@@ -38,7 +42,8 @@ const COUNT_COLUMNS: Columns<CountRecord> = {
 
 export const SESSION_COUNTS_SQL = buildRecordListSql(
   COUNT_COLUMNS,
-  `sessions where is_client group by state,wait_event_type,${COUNT_COLUMNS.isWaitingOnStandby}`,
+  `sessions where is_client or wait_event_type='Lock'
+   group by is_client,state,wait_event_type,${COUNT_COLUMNS.isWaitingOnStandby}`,
 );
 
 function sumSessions(records: CountRecord[]): number {
@@ -61,7 +66,8 @@ export function countOtherSessions({
 }
 
 export function decodeSessionCounts(values: unknown[][]): SessionCounts {
-  const records = values.map((record) => decodeRecord(COUNT_COLUMNS, record));
+  const allRecords = values.map((record) => decodeRecord(COUNT_COLUMNS, record));
+  const records = allRecords.filter(({ isClient }) => isClient);
   const countState = (state: string): number =>
     sumSessions(records.filter((record) => record.state === state));
 
@@ -79,6 +85,7 @@ export function decodeSessionCounts(values: unknown[][]): SessionCounts {
     hidden: records.reduce((hidden, { visibleCount }) => hidden - visibleCount, total),
     untracked: countState("disabled"),
     waitingOnStandby: sumSessions(records.filter((record) => record.isWaitingOnStandby)),
+    waitingOnLocks: sumSessions(allRecords.filter(({ waitType }) => waitType === "Lock")),
     activeByWaitClass,
   };
 }

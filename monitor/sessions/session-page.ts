@@ -3,6 +3,7 @@ import { encodeUtf8Hex } from "@/utils/utf8";
 
 import { buildGroupKeySql, type GroupSelector } from "./connection-groups";
 import type { Session } from "./session";
+import { NAMED_SESSIONS_SQL } from "./session-sql";
 
 /** A hidden session has no state, so it may be busy and belongs to "not-idle". */
 export const SCOPE_SQL = {
@@ -82,6 +83,6 @@ function buildOrderSql({ sortField, isDescending }: SessionFilter): string {
 
 /** An array of every matching pid, in order. */
 export function buildMatchingPidsSql(bind: BindParameter, filter: SessionFilter): string {
-  return `array(select pid from sessions where ${buildConditionSql(bind, filter)}
+  return `array(select pid from ${NAMED_SESSIONS_SQL} where ${buildConditionSql(bind, filter)}
     order by ${buildOrderSql(filter)})`;
 }

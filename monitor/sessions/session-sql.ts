@@ -24,15 +24,20 @@ export function buildSessionsCte(versionNumber: number): string {
       : "case when waiting then 'Lock' end wait_event_type,null::text wait_event";
   const typeColumns =
     versionNumber >= VERSIONS.v10
-      ? "backend_type,coalesce(backend_type='client backend',datid>0 and usesysid>0) is_client"
-      : "null::text backend_type,(client_port is not null or backend_start is null) is_client";
+      ? "coalesce(backend_type='client backend',datid>0 and usesysid>0) is_client,backend_type"
+      : "(client_port is not null or backend_start is null) is_client,null::text backend_type";
   const leaderColumn = versionNumber >= VERSIONS.v13 ? "leader_pid" : "null::int leader_pid";
+  // Each pass over the CTE decodes a row up to the last column it needs, so filters come first.
   return `sessions as (
-    select pid,usesysid,usename,datname,application_name,client_addr,state,query,
-      backend_start,xact_start,query_start,state_change,
-      ${waitColumns},${typeColumns},${leaderColumn}
+    select pid,${leaderColumn},${typeColumns},state,${waitColumns},backend_start,application_name,
+      xact_start,query_start,state_change,usesysid,datid,client_addr,query
     from pg_stat_activity where pid<>pg_backend_pid())`;
 }
+
+/** `sessions` with user and database names. Looking them up for every row would slow the scan. */
+export const NAMED_SESSIONS_SQL = `(
+  select sessions.*,pg_get_userbyid(usesysid) usename,datname
+  from sessions left join pg_database on pg_database.oid=datid) sessions`;
 
 const SESSION_COLUMNS: Columns<SessionRecord> = {
   pid: "pid",
@@ -63,10 +68,10 @@ export function buildSessionRowsSql(
       case when octet_length(query)>${PREVIEW_BYTES} then ${buildPreviewSql(bind)}
         else textsend(query) end,
       case when pid=any(${bind(wholeTextPids, "int[]")}) then textsend(query) end
-    from sessions left join (
+    from ${NAMED_SESSIONS_SQL} left join (
       select leader_pid pid,count(*) worker_count from sessions where leader_pid>0 group by 1
     ) workers using(pid)
-    where pid in (select unnest(${pidsSql}))`;
+    where pid=any(${pidsSql}::int[])`;
 }
 
 interface SessionRows {

@@ -13,7 +13,7 @@ export const VERSIONS = {
 export const PREVIEW_BYTES = 120;
 
 /** Whitespace, line comments and block comments that contain no nested comment. */
-const LEADING_COMMENTS_PATTERN = String.raw`^(?:\s|--[^\n]*\n|/\*(?:[^*/]|\*+[^*/]|/+[^*/])*\*+/)+(?=\S)`;
+const LEADING_COMMENTS_PATTERN = String.raw`^(?:\s|--[^\n\r]*[\n\r]|/\*(?:[^*/]|\*+[^*/]|/+[^*/])*\*+/)+(?=\S)`;
 
 /** Timestamp text follows DateStyle, and a float epoch prints without its last digit before 12. */
 export function buildMicrosecondsSql(timestampSql: string): string {

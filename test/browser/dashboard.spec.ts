@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { INCIDENTS } from "@/dev/incidents/incidents";
 import { TcpProxy } from "@/dev/network/tcp-proxy";
 import { LOGINS } from "@/dev/postgres/logins";
 import { startReplica } from "@/dev/postgres/replica";
@@ -36,6 +37,23 @@ test("the background pauses polling until the app returns", async ({ app, page, 
 
   await setPageVisibility(page, "visible");
   await expect(app.getByTestId("monitor-status")).toHaveText("Live");
+});
+
+test("a poll changes nothing on a hidden tab", async ({ app, page, cluster }) => {
+  await INCIDENTS["prepared-transaction"].stage(cluster);
+  await app.launchDashboard(cluster);
+  for (const tabName of ["Queries", "Locks", "Load", "Replication"]) await app.openTab(tabName);
+  await page.waitForTimeout(1000);
+  const readHiddenTabs = () =>
+    page
+      .locator('[aria-hidden="true"]')
+      .evaluateAll((tabs) => tabs.map((tab) => tab.innerHTML).join());
+  const initialHtml = await readHiddenTabs();
+
+  await page.waitForTimeout(4500);
+
+  expect(initialHtml).toContain("payment-7731");
+  expect((await readHiddenTabs()) === initialHtml).toBe(true);
 });
 
 test("a quick switch never shows one server's data under the other's name", async ({

@@ -109,6 +109,18 @@ test("the theme applies at once and survives a restart", async ({ app, page }) =
   await expect(app.getByText("Servers")).toHaveCSS("color", "rgb(255, 255, 255)");
 });
 
+test("a threshold that is typed away does not keep a half-typed value", async ({ app, page }) => {
+  await app.launch();
+  await app.getButton("Settings").click();
+  await app.getField("Critical (seconds)").click();
+
+  for (const key of ["End", "Backspace", "Backspace"]) await page.keyboard.press(key);
+  await app.getButton("Back").click();
+  await app.getButton("Settings").click();
+
+  await expect(app.getField("Critical (seconds)")).toHaveValue("60");
+});
+
 test("Check all reports 50 servers past a dead one, and closes its connections", async ({
   app,
   page,

@@ -61,7 +61,7 @@ function getCannedRows(sql: string) {
   if (/pg_(cancel|terminate)_backend/.test(sql)) return [["gone"]];
   const transactionCount = (Date.now() / 1000) * TRANSACTIONS_PER_SECOND;
   const records: [RegExp, unknown[]][] = [
-    [/max_connections/, [Date.now() * 1000, "postgres", false, 97, 1024, "", "on"]],
+    [/max_connections/, [Date.now() * 1000, "postgres", false, 97, 1024, "", "on", false]],
     [/pg_locks/, [0, 0, [], []]],
     [/pg_stat_activity/, [[], null, [], [], [], [], [], 0, null]],
     [/pg_stat_database/, [transactionCount, 0, 0, 0, 0, 0, "1/", true, null]],

@@ -121,6 +121,19 @@ describe("a revoked view or function", () => {
     },
   );
 
+  test("pg_stat_replication is refused by the second poll after a revoke", async () => {
+    const options = await revokeInNewDatabase("select on pg_stat_bgwriter");
+    const poller = await createPoller(cluster, options);
+    await poller.poll();
+    await cluster.runSql("revoke select on pg_stat_replication from public", {
+      database: options.database,
+    });
+
+    await poller.poll();
+
+    expect((await poller.poll()).limitations.streams?.title).toBe("Needs monitoring privilege");
+  });
+
   test("is not retried on every poll", async () => {
     const proxy = await startTestProxy(cluster.port);
     const poller = await createPoller(

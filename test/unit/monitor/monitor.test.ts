@@ -207,6 +207,21 @@ describe("screen requests", () => {
     expect(monitor.state.history).toHaveLength(1);
   });
 
+  test("returning to a paused list does not read it again", async () => {
+    const { client, monitor } = await startFakeMonitor();
+    const request = createPageRequest();
+    const removeRequest = monitor.addRequest("sessionPage", request);
+    await advanceTime(2000);
+    monitor.setConditions({ isPaused: true });
+    const queryCount = client.queryTimes.length;
+
+    removeRequest();
+    monitor.addRequest("sessionPage", request);
+    await advanceTime();
+
+    expect(client.queryTimes).toHaveLength(queryCount);
+  });
+
   test("a part is marked outdated once a poll has run without it", async () => {
     const { monitor } = await startFakeMonitor();
     const removeRequest = monitor.addRequest("sessionPage", createPageRequest());
