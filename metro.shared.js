@@ -9,6 +9,10 @@ exports.createMetroConfig = (projectRoot) => {
   config.watchFolders = [__dirname];
   // Paper loads this 1.3 MB icon font if it can. The app uses Ionicons only.
   config.resolver.blockList = [config.resolver.blockList, /MaterialCommunityIcons\.js$/].flat();
+  // Evaluates a module at its first use, which keeps certificates and forms out of start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
 
   return withNativeWind(config, {
     input: path.join(__dirname, "global.css"),

@@ -3,10 +3,11 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import pLimit from "p-limit";
 import { v4 as createUuid } from "uuid";
 
-import type { KeyValueStore, Services } from "@/services/services";
+import type { Services } from "@/services/services";
 import { StoredDocument } from "@/services/stored-document";
 import { encodeUtf8 } from "@/utils/utf8";
 
+import { commitWrites, type StoreWrite } from "./commit-writes";
 import { getServerFields, moveServerInList, type Server, type ServerDraft } from "./server";
 import { createUniqueName } from "./server-name";
 import {
@@ -21,11 +22,10 @@ import {
 type StorageServices = Pick<Services, "storage" | "keychain" | "files">;
 type ServerIdentity = Pick<Server, "id" | "sortIndex" | "lastConnectedAt" | "createdAt">;
 
-/** Sets a key, or deletes it for null, and undoes that if the enclosing change fails. */
-type UndoableWrite = (store: KeyValueStore, key: string, value: string | null) => Promise<void>;
-
-function writeOrDelete(store: KeyValueStore, key: string, value: string | null): Promise<void> {
-  return value === null ? store.delete(key) : store.set(key, value);
+interface Change {
+  servers: Server[];
+  /** Passwords and CA bundles that the new list depends on. */
+  writes: StoreWrite[];
 }
 
 /** Saved servers across their three stores. Each change is applied whole or not at all. */
@@ -70,53 +70,54 @@ export class ServerRepository {
   }
 
   addServers(drafts: ServerDraft[]): Promise<void> {
-    return this.applyChange(async (write) => {
-      const servers = [...this.servers];
-      const takenNames = new Set(servers.map(({ name }) => name));
+    return this.applyChange(() => {
+      const takenNames = new Set(this.servers.map(({ name }) => name));
       const createdAt = new Date().toISOString();
-      for (const draft of drafts) {
+      const additions = drafts.map((draft) => {
         const name = createUniqueName(draft.name, takenNames);
         takenNames.add(name);
         const identity = { id: createUuid(), sortIndex: 0, lastConnectedAt: null, createdAt };
-        if (draft.password)
-          await write(this.services.keychain, getPasswordKey(identity.id), draft.password);
-        servers.push(await this.createRecord(identity, { ...draft, name }, write));
-      }
-      return servers;
+        return this.splitDraft(identity, { ...draft, name });
+      });
+      return {
+        servers: [...this.servers, ...additions.map(({ server }) => server)],
+        writes: additions.flatMap(({ writes }) => writes).filter(({ value }) => value !== null),
+      };
     });
   }
 
   updateServer(serverId: string, draft: ServerDraft): Promise<void> {
-    return this.applyChange(async (write) => {
+    return this.applyChange(() => {
       const current = this.getServer(serverId);
-      const otherNames = this.servers
-        .filter((server) => server !== current)
-        .map(({ name }) => name);
+      const otherNames = this.servers.filter((other) => other !== current).map(({ name }) => name);
       const name = createUniqueName(draft.name, new Set(otherNames));
-      await write(this.services.keychain, getPasswordKey(serverId), draft.password);
-      const updated = await this.createRecord(current, { ...draft, name }, write);
-      return this.servers.map((server) => (server === current ? updated : server));
+      const { server, writes } = this.splitDraft(current, { ...draft, name });
+      return { servers: this.servers.map((other) => (other === current ? server : other)), writes };
     });
   }
 
   deleteServer(serverId: string): Promise<void> {
-    return this.applyChange(async (write) => {
-      await write(this.services.keychain, getPasswordKey(serverId), null);
-      return this.servers.filter(({ id }) => id !== serverId);
-    });
+    return this.applyChange(() => ({
+      servers: this.servers.filter(({ id }) => id !== serverId),
+      writes: [{ store: this.services.keychain, key: getPasswordKey(serverId), value: null }],
+    }));
   }
 
   moveServer(serverId: string, targetIndex: number): Promise<void> {
-    return this.applyChange(async () => moveServerInList(this.servers, serverId, targetIndex));
+    return this.applyChange(() => ({
+      servers: moveServerInList(this.servers, serverId, targetIndex),
+      writes: [],
+    }));
   }
 
   markConnected(serverId: string): Promise<void> {
     const lastConnectedAt = new Date().toISOString();
-    return this.applyChange(async () =>
-      this.servers.map((server) =>
+    return this.applyChange(() => ({
+      servers: this.servers.map((server) =>
         server.id === serverId ? { ...server, lastConnectedAt } : server,
       ),
-    );
+      writes: [],
+    }));
   }
 
   private getServer(serverId: string): Server {
@@ -125,39 +126,30 @@ export class ServerRepository {
     return server;
   }
 
-  private async createRecord(
+  private splitDraft(
     identity: ServerIdentity,
     { password, caBundlePem, ...fields }: ServerDraft,
-    write: UndoableWrite,
-  ): Promise<Server> {
+  ): { server: Server; writes: StoreWrite[] } {
+    const { keychain, files } = this.services;
+    const writes = [{ store: keychain, key: getPasswordKey(identity.id), value: password }];
     const caBundleHash = caBundlePem && bytesToHex(sha256(encodeUtf8(caBundlePem)));
     if (caBundleHash)
-      await write(this.services.files, getCaBundleFileName(caBundleHash), caBundlePem);
-    return { ...identity, ...fields, caBundleHash };
+      writes.push({ store: files, key: getCaBundleFileName(caBundleHash), value: caBundlePem });
+    return { server: { ...identity, ...fields, caBundleHash }, writes };
   }
 
   /** The list is written last, so a server is never listed without its password and CA bundle. */
-  private applyChange(change: (write: UndoableWrite) => Promise<Server[]>): Promise<void> {
+  private applyChange(createChange: () => Change): Promise<void> {
     return this.runExclusively(async () => {
-      const undoSteps: (() => Promise<void>)[] = [];
-      const write: UndoableWrite = async (store, key, value) => {
-        // A value that can no longer be decrypted must not block its own replacement.
-        const previousValue = await store.get(key).catch(() => null);
-        await writeOrDelete(store, key, value);
-        undoSteps.push(() => writeOrDelete(store, key, previousValue));
-      };
-
       const previousServers = this.servers;
-      try {
-        const servers = (await change(write)).map((server, sortIndex) =>
-          server.sortIndex === sortIndex ? server : { ...server, sortIndex },
-        );
-        await this.document.write({ version: SERVERS_FORMAT_VERSION, servers });
-        this.servers = servers;
-      } catch (error) {
-        await Promise.allSettled(undoSteps.map((undo) => undo()));
-        throw error;
-      }
+      const change = createChange();
+      const servers = change.servers.map((server, sortIndex) =>
+        server.sortIndex === sortIndex ? server : { ...server, sortIndex },
+      );
+      await commitWrites(change.writes, () =>
+        this.document.write({ version: SERVERS_FORMAT_VERSION, servers }),
+      );
+      this.servers = servers;
       await this.deleteUnusedBundles(previousServers);
     });
   }

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { FlatList } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
@@ -32,7 +32,8 @@ export function ServerList(): ReactElement {
   const nowMs = useCurrentTime(RELATIVE_TIME_INTERVAL_MS);
   return (
     <>
-      <FlashList
+      <FlatList
+        windowSize={5}
         data={servers}
         keyExtractor={(server) => server.id}
         renderItem={({ item }) => <ServerRow server={item} nowMs={nowMs} />}

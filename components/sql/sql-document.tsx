@@ -45,6 +45,8 @@ export function SqlDocument({
 
   return (
     <FlashList
+      // A list that has measured the one-line preview would mount dozens of blocks at once.
+      key={blocks.blockLengths.length}
       tabIndex={0}
       data={blocks.blockLengths}
       renderItem={({ index }) => <Block blocks={blocks} index={index} />}

@@ -61,6 +61,24 @@ test("scrolling reaches a session several pages down", async ({ app, page, clust
   }).toPass();
 });
 
+test("the list keeps its scroll position behind a detail", async ({ app, page, cluster }) => {
+  await startSessions(cluster, 89, SLEEP_SQL);
+  await app.launchDashboard(cluster);
+  await app.openTab("Queries");
+  await app.getByTestId("session-row").first().hover();
+  await page.mouse.wheel(0, 5000);
+  await page.waitForTimeout(3000);
+  await page.mouse.click(200, 400);
+  const pid = (await page.getByRole("heading", { name: /^pid/ }).textContent())!.slice(
+    "pid ".length,
+  );
+
+  await app.getButton("Back").click();
+
+  await page.waitForTimeout(1000);
+  await expect(app.getByText(pid)).toBeInViewport();
+});
+
 test("a tap opens the session that was under the finger although a poll moved it", async ({
   app,
   page,

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 // A fixed seed keeps CI repeatable. FUZZ_RUNS and FUZZ_SEED start a long run.
 fc.configureGlobal({
