@@ -2,7 +2,7 @@ import { POLL_INTERVAL_MS } from "./poll/subject";
 import type { Snapshot } from "./snapshot";
 
 export const HISTORY_LENGTH = 150;
-export const HISTORY_DURATION_MS = HISTORY_LENGTH * POLL_INTERVAL_MS;
+const HISTORY_DURATION_MS = HISTORY_LENGTH * POLL_INTERVAL_MS;
 
 /** The last five minutes of snapshots, oldest first. It lives only in memory. */
 export type History = readonly Snapshot[];

@@ -1,5 +1,5 @@
 import type { Limitations, Readings } from "./poll/readings";
-import type { RequestName, ScreenRequests } from "./poll/screen-requests";
+import type { ScreenRequests } from "./poll/screen-requests";
 import type { ActivityReading } from "./sessions/activity-subject";
 import { listTopStatements, type TopStatements } from "./statements/top-statements";
 
@@ -16,14 +16,6 @@ export interface ScreenPart<Value> {
 /** The answers to screen requests. Unlike snapshots, they are not kept in the history. */
 export type ScreenParts = { [Name in keyof PartValues]?: ScreenPart<PartValues[Name]> };
 
-const REQUEST_NAMES_BY_PART: Record<keyof PartValues, RequestName> = {
-  sessionPage: "sessionPage",
-  openSession: "openSession",
-  connectionGroups: "connectionGroups",
-  autovacuumWorkers: "maintenance",
-  topStatements: "load",
-};
-
 export function markPartsOutdated(parts: ScreenParts): ScreenParts {
   return Object.fromEntries(
     Object.entries(parts).map(([name, part]) => [name, { ...part, isCurrent: false }]),
@@ -35,12 +27,20 @@ export function extractRequestedParts(
   readings: Readings,
   limitations: Limitations,
 ): ScreenParts {
-  const topStatements = requests.load && listTopStatements(readings, limitations);
-  const values: Partial<PartValues> = { ...readings.activity, topStatements };
+  const { activity } = readings;
+  const values: Partial<PartValues> = {
+    sessionPage: requests.sessionPage && activity?.sessionPage,
+    openSession: requests.openSession && activity?.openSession,
+    connectionGroups: requests.connectionGroups && activity?.connectionGroups,
+    autovacuumWorkers: requests.maintenance && activity?.autovacuumWorkers,
+    topStatements:
+      requests.load || requests.openStatement
+        ? listTopStatements(readings, limitations)
+        : undefined,
+  };
   return Object.fromEntries(
-    Object.entries(REQUEST_NAMES_BY_PART).flatMap(([name, requestName]) => {
-      const value = values[name as keyof PartValues];
-      return requests[requestName] && value ? [[name, { value, isCurrent: true }]] : [];
-    }),
+    Object.entries(values)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, { value, isCurrent: true }]),
   );
 }

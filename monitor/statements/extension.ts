@@ -48,7 +48,9 @@ export function getExtensionLimitation(extension: StatementsExtension): Limitati
 /** The extension while the Load tab is open and it can be read, otherwise null. */
 export function getUsableExtension({ requests, previous }: PollContext): InstalledExtension | null {
   const extension = previous.statementsExtension ?? null;
-  return requests.load && getExtensionLimitation(extension) === null ? extension : null;
+  return (requests.load || requests.openStatement) && getExtensionLimitation(extension) === null
+    ? extension
+    : null;
 }
 
 /** The schema is the one server-supplied name that cannot be a bound parameter. */

@@ -60,7 +60,7 @@ function getColumns(includesDatabases: boolean): Columns<DatabaseCounters> {
   };
 }
 
-export function computeThroughput(
+function computeThroughput(
   counters: DatabaseCounters,
   nowUs: number,
   previous: Throughput | undefined,

@@ -88,11 +88,11 @@ test("notices, notifications and parameter changes do not disturb results", asyn
 
   const { results } = await client.query([
     { sql: "do $$ begin raise warning 'careful'; end $$" },
-    { sql: "select set_config('TimeZone', 'Asia/Tokyo', false)" },
+    { sql: "select set_config('application_name', 'renamed', false)" },
     { sql: "select 7" },
   ]);
 
-  expect(results.map(({ rows }) => rows)).toEqual([[], [["Asia/Tokyo"]], [["7"]]]);
+  expect(results.map(({ rows }) => rows)).toEqual([[], [["renamed"]], [["7"]]]);
 });
 
 test("a message over the size limit is refused", async () => {

@@ -30,9 +30,15 @@ describe.for(hasMonitorRole ? ["superuser", "monitor"] : ["superuser"])(
       );
     });
 
-    test.for([cluster, standby])("sees every subject on server %#", async (server) => {
-      expect(listUnseenSubjects(await (await createPoller(server, { login })).poll())).toEqual([]);
-    });
+    // Before 9.6, no role can see a standby's receiver.
+    test.for(cluster.majorVersion >= 9.6 ? [cluster, standby] : [cluster])(
+      "sees every subject on server %#",
+      async (server) => {
+        expect(listUnseenSubjects(await (await createPoller(server, { login })).poll())).toEqual(
+          [],
+        );
+      },
+    );
   },
 );
 

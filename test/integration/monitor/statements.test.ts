@@ -141,7 +141,7 @@ describe.runIf(hasExtension)("with pg_stat_statements", () => {
       text.preview.includes("total +"),
     );
 
-    await poller.readRequests({ load: true, openStatement: key });
+    await poller.readRequests({ openStatement: key });
 
     const opened = poller.data.parts.topStatements!.value.statements.find(
       (statement) => statement.key === key,

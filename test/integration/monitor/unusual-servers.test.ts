@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { LOGINS } from "@/dev/postgres/logins";
 import { signalSessions } from "@/monitor/actions/signal-sessions";
 import { listUnseenSubjects } from "@/monitor/findings/unseen-subjects";
+import { runStatements } from "@/monitor/poll/run-statements";
 import { getWholeText } from "@/monitor/sessions/statement-texts";
 import { connectClient, createPoller } from "@/test/support/clients";
 import { startFileCluster } from "@/test/support/clusters";
@@ -71,7 +72,7 @@ describe("encodings", () => {
 describe("database settings", () => {
   test.for([
     "DateStyle = 'German, DMY'",
-    "TimeZone = 'Pacific/Chatham'",
+    "TimeZone = 'CHAST-12:45'",
     "IntervalStyle = 'sql_standard'",
     "search_path = ''",
     "default_transaction_read_only = on",
@@ -106,6 +107,27 @@ describe("database settings", () => {
     const poller = await createPoller(cluster, { database });
 
     await expect.poll(async () => listUnseenSubjects(await poller.poll(ALL_REQUESTS))).toEqual([]);
+  });
+
+  test("a failure under a short statement_timeout leaves no transaction open", async () => {
+    const database = await createDatabase();
+    await cluster.runSql(`alter database ${database} set statement_timeout = 100`);
+    const client = await connectClient(cluster, { database });
+    await runStatements(client, [{ sql: "select pg_sleep(0.2)" }]);
+
+    const { rowSets } = await runStatements(client, [
+      { sql: "select pg_sleep(0.2)" },
+      { sql: "select 1 / 0" },
+    ]);
+
+    expect(rowSets).toHaveLength(1);
+    await expect
+      .poll(() =>
+        cluster.selectValue(
+          `select state from pg_stat_activity where datname = '${database}' and application_name = 'Tuskwatch'`,
+        ),
+      )
+      .toBe("idle");
   });
 
   test("a refusal in another language still gives the GRANT", async ({ skip }) => {
