@@ -54,7 +54,6 @@ export const CARD_GAP = 8;
 export const OVERLAY_RADIUS = 24;
 export const OVERLAY_MAX_WIDTH = 480;
 export const MIN_TOUCH_TARGET = 44;
-export const TABLET_MIN_WIDTH = 700;
 
 /** The colour as a faint background for text or an icon in that same colour. */
 export function getTint(hexColour: string): string {

@@ -8,13 +8,14 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollBody } from "@/components/ui/screen";
 import { Typography } from "@/components/ui/typography";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useIsTablet } from "@/hooks/use-is-tablet";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { useIsRewound } from "@/hooks/use-monitor";
 import { getStatementKey, type Session } from "@/monitor/sessions/session";
 
 export function QueriesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const isTablet = useIsTablet();
+  const { isWide, isShort } = useWindowClass();
+  const isSplit = isWide && !isShort;
   const isRewound = useIsRewound();
   const [selected, setSelected] = useState<Session | null>(null);
   const pushDetail = (session: Session): void => navigation.push("QueryDetail", { session });
@@ -24,11 +25,11 @@ export function QueriesScreen(): ReactElement {
     <View className="flex-1 flex-row">
       <View className="flex-1">
         <QueryBrowser
-          selectedPid={isTablet ? selected?.pid : undefined}
-          onOpen={isTablet ? setSelected : pushDetail}
+          selectedPid={isSplit ? selected?.pid : undefined}
+          onOpen={isSplit ? setSelected : pushDetail}
         />
       </View>
-      {isTablet && (
+      {isSplit && (
         <View className="flex-1 border-l border-line">
           {selected ? (
             <>

@@ -13,7 +13,7 @@ function TileGroup({ label, children }: { label: string; children: ReactNode }):
   return (
     <View className="gap-2">
       <Typography variant="label">{label}</Typography>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-[7px]">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
         {children}
       </View>
     </View>

@@ -11,8 +11,10 @@ export function RewindBanner({ className = "" }: { className?: string }): ReactE
   const returnToLive = useMonitorState((state) => state.returnToLive);
   if (takenAtMs === undefined) return null;
   return (
-    <View className={`flex-row items-center gap-2 bg-violet px-gutter py-1.5 ${className}`}>
-      <View className="flex-1">
+    <View
+      className={`flex-row flex-wrap items-center justify-between gap-2 bg-violet px-gutter py-1.5 ${className}`}
+    >
+      <View className="shrink">
         <Typography variant="label" tone="screen">
           As it was at {formatClockTime(takenAtMs)}
         </Typography>

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Typography } from "@/components/ui/typography";
-import { useIsTablet } from "@/hooks/use-is-tablet";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 import { RewindBanner } from "./rewind-banner";
 
@@ -17,7 +17,7 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const isTablet = useIsTablet();
+  const { isWide } = useWindowClass();
   return (
     <>
       <RewindBanner />
@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
               onPress={() => navigation.navigate(name)}
-              className={`min-h-touch grow items-center justify-center py-2 active:opacity-70 ${isTablet ? "flex-row gap-2" : "gap-0.5"}`}
+              className={`min-h-touch grow items-center justify-center py-2 active:opacity-70 ${isWide ? "flex-row gap-2" : "gap-0.5"}`}
             >
               <View
                 className={`h-8 w-touch items-center justify-center rounded-lg ${isSelected ? "bg-ink" : "bg-raised"}`}

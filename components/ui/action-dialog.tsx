@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Dialog, Portal } from "react-native-paper";
 
 import { OVERLAY_MAX_WIDTH, OVERLAY_RADIUS } from "@/constants/theme";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 import { Button, type ButtonProps } from "./button";
 import { Typography } from "./typography";
@@ -38,6 +39,7 @@ export function ActionDialog({
   children,
   list,
 }: ActionDialogProps): ReactElement {
+  const { isShort } = useWindowClass();
   const isBusy = action?.isBusy ?? false;
   return (
     <Portal>
@@ -57,11 +59,12 @@ export function ActionDialog({
                 {children}
               </ScrollView>
               {list}
-              <View className="gap-2 pt-1">
-                {action && <Button variant="primary" {...action} />}
+              <View className={`gap-2 pt-1 ${isShort ? "flex-row-reverse" : "flex-col"}`}>
+                {action && <Button variant="primary" className="grow" {...action} />}
                 <Button
                   label={dismissLabel}
                   variant="outline"
+                  className="grow"
                   isDisabled={isBusy}
                   onPress={onDismiss}
                 />

@@ -4,6 +4,7 @@ import Svg, { Circle, Rect } from "react-native-svg";
 
 import { getTint } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 import { Icon, type IconName } from "./icon";
 import { type Tone, Typography } from "./typography";
@@ -51,9 +52,10 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useWindowClass();
   return (
-    <View className="w-full max-w-[400px] grow items-center justify-center gap-2 self-center py-8">
-      <Illustration icon={icon} tone={tone} />
+    <View className="w-full max-w-[400px] grow items-center justify-center gap-2 self-center py-4">
+      {!isShort && <Illustration icon={icon} tone={tone} />}
       <Typography variant="title" role="heading" className="pt-3 text-center">
         {title}
       </Typography>

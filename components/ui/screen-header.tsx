@@ -6,6 +6,9 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { IconButton } from "./button";
 import { Caption, Typography } from "./typography";
 
+/** Like a system navigation bar, the header grows less than the content so that names still fit. */
+const MAX_HEADER_FONT_SCALE = 1.25;
+
 interface ScreenHeaderProps {
   title: string;
   titleColour?: string;
@@ -28,10 +31,21 @@ export function ScreenHeader({
     >
       {hasBackButton && <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />}
       <View className="flex-1 pr-2">
-        <Typography variant="title" role="heading" numberOfLines={1} colour={titleColour}>
+        <Typography
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          colour={titleColour}
+        >
           {title}
         </Typography>
-        {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
+        {subtitle !== undefined && (
+          <Caption numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </Caption>
+        )}
       </View>
       <View className="max-w-[62%] flex-row items-center gap-2">{children}</View>
     </View>
