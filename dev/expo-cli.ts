@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn, type StdioOptions } from "node:child_process";
+import { once } from "node:events";
 import path from "node:path";
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, "..");
@@ -17,4 +18,10 @@ export function spawnExpo(args: string[], stdio: StdioOptions): ChildProcess {
       EXPO_UNSTABLE_HEADLESS: "1",
     },
   });
+}
+
+/** Runs an Expo command to completion and shows only its standard error. */
+export async function runExpo(args: string[]): Promise<void> {
+  const [exitCode] = await once(spawnExpo(args, ["ignore", "ignore", "inherit"]), "exit");
+  if (exitCode !== 0) throw new Error(`expo ${args.join(" ")} exited with code ${exitCode}`);
 }

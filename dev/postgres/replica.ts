@@ -26,7 +26,7 @@ function configureRecovery(replica: Cluster, recoverySettings: ServerSettings): 
   }
 }
 
-export function waitForStreaming(upstream: Cluster, name: string): Promise<void> {
+function waitForStreaming(upstream: Cluster, name: string): Promise<void> {
   return upstream.waitForCondition(
     `select count(*) > 0 from pg_stat_replication
      where application_name = '${name}' and state = 'streaming'

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
-import { runExpo } from "./run-expo";
+import { runExpo } from "@/dev/expo-cli";
 
 interface PlatformExport {
   bundle: string;

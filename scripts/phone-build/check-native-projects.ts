@@ -3,9 +3,9 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { AndroidConfig } from "expo/config-plugins";
+import { runExpo } from "@/dev/expo-cli";
 
-import { runExpo } from "./run-expo";
+import { AndroidConfig } from "expo/config-plugins";
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
