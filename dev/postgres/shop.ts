@@ -9,5 +9,5 @@ export async function startShop(primary: Cluster): Promise<void> {
     await primary.runSql("create extension pg_stat_statements");
   }
   await startReplica(primary, { name: "replica-east", slotName: "replica_east" });
-  startWorkload(primary);
+  await startWorkload(primary);
 }

@@ -61,9 +61,13 @@ export function createPgbenchArguments(
 }
 
 /** A healthy, busy shop. It runs until the cluster is destroyed, or for a day. */
-export function startWorkload(cluster: Cluster): void {
+export async function startWorkload(cluster: Cluster): Promise<void> {
   for (const workload of SHOP_WORKLOADS) {
     cluster.spawnClient("pgbench", createPgbenchArguments(cluster, workload, 86_400));
+    await cluster.waitForCondition(
+      `select count(*) >= ${workload.clientCount} from pg_stat_activity
+       where application_name = '${workload.applicationName}'`,
+    );
   }
 }
 

@@ -1,4 +1,5 @@
 import type { History } from "@/monitor/history";
+import type { Snapshot } from "@/monitor/snapshot";
 
 import { type Finding, getFindingId } from "./finding";
 import { listUnseenSubjects } from "./unseen-subjects";
@@ -8,6 +9,12 @@ const DISPLAY_DURATION_MS = 60_000;
 export interface ClearedFinding {
   finding: Finding;
   clearedAtMs: number;
+}
+
+/** A replica's finding also goes when it disconnects or is dismissed, and neither is a recovery. */
+function hasRecovered({ kind, subjectId }: Finding, { streams }: Snapshot): boolean {
+  if (kind !== "replica-down" && kind !== "replica-lag") return true;
+  return streams?.replicas.some(({ key, health }) => key === subjectId && health === "ok") ?? false;
 }
 
 /** The top finding that went away most recently, which tells the operator that a fix worked. */
@@ -22,11 +29,7 @@ export function findClearedFinding(history: History): ClearedFinding | null {
     if (latest.takenAtMs - clearedAtMs > DISPLAY_DURATION_MS) break;
     const [finding] = findings;
     if (finding && !currentIds.includes(getFindingId(finding))) {
-      // A lagging replica that disconnects has a new finding, and has not recovered.
-      const hasSuccessor = latest.findings.some(
-        ({ subjectId }) => subjectId !== "" && subjectId === finding.subjectId,
-      );
-      return hasSuccessor ? null : { finding, clearedAtMs };
+      return hasRecovered(finding, latest) ? { finding, clearedAtMs } : null;
     }
     clearedAtMs = takenAtMs;
   }

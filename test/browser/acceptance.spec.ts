@@ -75,7 +75,7 @@ test("4. the TPS value updates about every 2 s and the sparkline grows", async (
   page,
   cluster,
 }) => {
-  startWorkload(cluster);
+  await startWorkload(cluster);
   await app.launchDashboard(cluster);
   await expect(app.getByTestId("tps-value")).toHaveText(/^\d+$/);
   const countPoints = async () =>

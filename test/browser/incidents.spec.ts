@@ -102,7 +102,7 @@ test("the Load tab shows waits, rates and the statements run while watching", as
 }) => {
   await preloadStatementStatistics(cluster);
   await INCIDENTS["prepared-transaction"].stage(cluster);
-  startWorkload(cluster);
+  await startWorkload(cluster);
   await app.launchDashboard(cluster);
   await app.openTab("Load");
   await expect(app.getByTestId("wait-legend")).toContainText("Lock8");

@@ -116,6 +116,12 @@ describe("a cleared finding", () => {
     expect(findClearedFinding(evaluatePolls(blockedPoll, { locks: undefined }))).toBeNull();
   });
 
+  test("is not claimed when a vanished replica is dismissed", () => {
+    const vanishedPoll = createLagPoll(0, { health: "down", vanishedAtUs: 1 });
+
+    expect(findClearedFinding(evaluatePolls(vanishedPoll, {}))).toBeNull();
+  });
+
   test("is not claimed when a lagging replica disconnects", () => {
     const vanishedPoll = createLagPoll(0, { health: "down", vanishedAtUs: 1 });
 
