@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useRef } from "react";
 import { View } from "react-native";
 
 import { SubjectLimitation } from "@/components/monitor/limitation-notice";
-import { Dimmer } from "@/components/ui/dimmer";
 import { EmptyState, LoadingState } from "@/components/ui/empty-state";
 import { ScrollBody } from "@/components/ui/screen";
 import { useContentPadding } from "@/hooks/use-content-padding";
@@ -58,9 +57,9 @@ export function SessionList({
       getItemType={(session) => (session ? "session" : "pending")}
       renderItem={({ item }) =>
         item ? (
-          <Dimmer isDimmed={!isCurrent}>
+          <View className={isCurrent ? "opacity-100" : "opacity-50"}>
             <SessionRow session={item} isSelected={item.pid === selectedPid} onOpen={onOpen} />
-          </Dimmer>
+          </View>
         ) : (
           <PendingSessionRow />
         )

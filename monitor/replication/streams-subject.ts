@@ -12,10 +12,7 @@ export interface Streams {
   hiddenCount: number;
 }
 
-/**
- * The same rows as pg_stat_replication without its scan of every session. The view itself is
- * used until the role is known to have access to it, so that a revoked view stays refused.
- */
+/** The same rows as pg_stat_replication, without its scan of every session. */
 const WAL_SENDERS_SQL = `pg_stat_get_wal_senders() sender,
   lateral (select application_name,client_addr from pg_stat_get_activity(sender.pid)) client`;
 
@@ -53,7 +50,7 @@ export const streamsSubject: Subject<Streams> = {
   createQuery: ({ versionNumber, previous, previousServer, thresholds }) =>
     createRecordQuery(
       getColumns(versionNumber),
-      `${previousServer?.canReadReplicationView ? WAL_SENDERS_SQL : "pg_stat_replication"}
+      `${previousServer?.canReadViews ? WAL_SENDERS_SQL : "pg_stat_replication"}
        order by application_name,client_addr,pid`,
       (records, { nowUs, readings }) => {
         const visibleRecords = records.filter(({ state }) => state !== null);

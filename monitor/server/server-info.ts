@@ -13,7 +13,11 @@ interface ServerRecord {
   queryBufferBytes: number;
   synchronousStandbyNames: string;
   synchronousCommit: string;
-  canReadReplicationView: boolean;
+  /**
+   * The role may read pg_stat_activity and pg_stat_replication. Only then are the cheaper
+   * functions behind those views called directly, so that a revoked view stays refused.
+   */
+  canReadViews: boolean;
 }
 
 export interface ServerInfo extends Omit<ServerRecord, "nowUs"> {
@@ -35,7 +39,8 @@ function getColumns(versionNumber: number): Columns<ServerRecord> {
         : `${queryBufferSize}::int`,
     synchronousStandbyNames: "current_setting('synchronous_standby_names')",
     synchronousCommit: "current_setting('synchronous_commit')",
-    canReadReplicationView: "has_table_privilege('pg_stat_replication','select')",
+    canReadViews: `has_table_privilege('pg_stat_activity','select')
+      and has_table_privilege('pg_stat_replication','select')`,
   };
 }
 

@@ -108,7 +108,8 @@ function buildActivitySql(bind: BindParameter, context: PollContext): string {
     .map(({ pid }) => pid);
   const openPid = bind(context.requests.openSession?.pid ?? null, "int");
   const pickedPids = `(select longest||queries||xacts||vacuums||page||${openPid} from picks)`;
-  return `with ${buildSessionsCte(context.versionNumber)},${buildPicksCte(bind, context)}
+  const sessionsCte = buildSessionsCte(context.versionNumber, context.previousServer?.canReadViews);
+  return `with ${sessionsCte},${buildPicksCte(bind, context)}
     select ${buildRecordSql(getSummaryColumns(context))},null::bytea,null::bytea from picks
     union all ${buildSessionRowsSql(bind, pickedPids, wholeTextPids)}`;
 }

@@ -17,7 +17,7 @@ import type { StatementTexts } from "./statement-texts";
  * The `sessions` CTE: one scan of pg_stat_activity with the same columns on every version.
  * A hidden row has no backend type, and counts as a client if it has a database and a user.
  */
-export function buildSessionsCte(versionNumber: number): string {
+export function buildSessionsCte(versionNumber: number, canReadViews = false): string {
   const waitColumns =
     versionNumber >= VERSIONS.v9_6
       ? "wait_event_type,wait_event"
@@ -27,11 +27,16 @@ export function buildSessionsCte(versionNumber: number): string {
       ? "coalesce(backend_type='client backend',datid>0 and usesysid>0) is_client,backend_type"
       : "(client_port is not null or backend_start is null) is_client,null::text backend_type";
   const leaderColumn = versionNumber >= VERSIONS.v13 ? "leader_pid" : "null::int leader_pid";
+  // Before PostgreSQL 10, the view also filters the function's rows.
+  const source =
+    canReadViews && versionNumber >= VERSIONS.v10
+      ? "pg_stat_get_activity(null)"
+      : "pg_stat_activity";
   // Each pass over the CTE decodes a row up to the last column it needs, so filters come first.
   return `sessions as (
     select pid,${leaderColumn},${typeColumns},state,${waitColumns},backend_start,application_name,
       xact_start,query_start,state_change,usesysid,datid,client_addr,query
-    from pg_stat_activity where pid<>pg_backend_pid())`;
+    from ${source} where pid<>pg_backend_pid())`;
 }
 
 /** `sessions` with user and database names. Looking them up for every row would slow the scan. */
