@@ -47,6 +47,7 @@ function createLayerConfig(layer, layerIndex) {
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", ".cache/", "android/", "ios/", "test-results/"] },
   expoConfig,
+  { rules: { curly: ["error", "multi-line"] } },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   { files: ["test/screens/**"], languageOptions: { globals: globals.jest } },
   {

@@ -132,8 +132,9 @@ export class AppDriver {
   }
 
   async fillFields(values: Record<string, string | number>): Promise<void> {
-    for (const [name, value] of Object.entries(values))
+    for (const [name, value] of Object.entries(values)) {
       await this.getField(name).fill(String(value));
+    }
   }
 
   async pickFile(buttonName: string, content: string | Buffer): Promise<void> {

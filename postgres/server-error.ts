@@ -9,7 +9,6 @@ export const SQL_STATES = {
   unknownDatabase: "3D000",
   insufficientPrivilege: "42501",
   tooManyConnections: "53300",
-  lockNotAvailable: "55P03",
   queryCanceled: "57014",
 } as const;
 

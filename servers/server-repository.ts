@@ -133,8 +133,9 @@ export class ServerRepository {
     const { keychain, files } = this.services;
     const writes = [{ store: keychain, key: getPasswordKey(identity.id), value: password }];
     const caBundleHash = caBundlePem && bytesToHex(sha256(encodeUtf8(caBundlePem)));
-    if (caBundleHash)
+    if (caBundleHash) {
       writes.push({ store: files, key: getCaBundleFileName(caBundleHash), value: caBundlePem });
+    }
     return { server: { ...identity, ...fields, caBundleHash }, writes };
   }
 

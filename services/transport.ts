@@ -95,8 +95,9 @@ export function getServerName(host: string): string | undefined {
  */
 export function splitCaBundle(pem: string): string[] {
   const bodies = listPemBodies(pem);
-  if (bodies.length === 0)
+  if (bodies.length === 0) {
     throw new TransportError("invalid-ca-bundle", "No certificate was found");
+  }
   return bodies.map((body, index) => {
     if (body !== null) return body;
     throw new TransportError("invalid-ca-bundle", `Certificate ${index + 1} is not valid PEM`);

@@ -32,7 +32,8 @@ export function ServerListScreen(): ReactElement {
       </ServerListHeader>
       <UnreadableSettings />
       {isUnreadable && <UnreadableServers />}
-      {hasServers && (isEditing ? <EditableServerList /> : <ServerList />)}
+      {hasServers &&
+        (isEditing ? <EditableServerList onDone={() => setIsEditing(false)} /> : <ServerList />)}
       {!hasServers && !isUnreadable && (
         <ScrollBody>
           <EmptyState

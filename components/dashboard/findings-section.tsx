@@ -22,7 +22,7 @@ function selectClearedText({ rewind, history }: MonitorStoreState): string | nul
   return cleared && `Cleared at ${formatClockTime(cleared.clearedAtMs)}: ${cleared.finding.title}`;
 }
 
-function Verdict({ hasFindings }: { hasFindings: boolean }): ReactElement | null {
+function FindingsSummary({ hasFindings }: { hasFindings: boolean }): ReactElement | null {
   const unseenSubjects = useSnapshot((snapshot) => listUnseenSubjects(snapshot).join(", "));
   const clearedText = useMonitorState(selectClearedText);
   if (unseenSubjects !== "") {
@@ -92,7 +92,7 @@ export function FindingsSection(): ReactElement {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <Verdict hasFindings={findings.length > 0} />
+      <FindingsSummary hasFindings={findings.length > 0} />
       {advisedFinding && (
         <AdviceSheet
           finding={advisedFinding}

@@ -14,8 +14,9 @@ function FirstConnection(): ReactElement {
   const { server } = useOpenMonitor();
   const isPaused = useMonitorState((state) => state.status === "paused");
   const problem = useConnectionProblem();
-  if (isPaused)
+  if (isPaused) {
     return <EmptyState icon="pause" title="Polling is paused" message="Resume to connect." />;
+  }
   if (!problem) return <LoadingState label={`Connecting to ${server.host}…`} />;
 
   return (

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
 import { Caption } from "@/components/ui/typography";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useContentPadding } from "@/hooks/use-content-padding";
 import { useServers } from "@/hooks/use-stores";
 import type { Server } from "@/servers/server";
@@ -12,7 +13,8 @@ import { EditableServerRow } from "./editable-server-row";
 /** The list claims only vertical drags, which leaves horizontal ones to each row's swipe. */
 const DRAG_ACTIVATION_DISTANCE = 6;
 
-export function EditableServerList(): ReactElement {
+export function EditableServerList({ onDone }: { onDone(): void }): ReactElement {
+  useBackButton(onDone);
   const servers = useServers((state) => state.servers);
   const moveServer = useServers((state) => state.moveServer);
   const padding = useContentPadding();

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -20,7 +20,7 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     // iOS ignores the Snackbar's live region.
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
   if (!toast) return null;

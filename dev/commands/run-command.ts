@@ -10,7 +10,8 @@ export function runCommand(start: () => Promise<unknown>, cleanUp?: () => Promis
     process.exit(error ? 1 : 0);
   }
 
-  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
     process.on(signal, () => void exitProcess());
+  }
   start().catch(exitProcess);
 }

@@ -4,7 +4,7 @@ import type { ServerSettings } from "@/dev/postgres/configuration";
 export interface StagedIncident {
   /** The server that shows the incident, when it is not the primary. */
   affectedCluster?: Cluster;
-  culpritPid?: number;
+  rootCausePid?: number;
   /** The last step, for an incident that shows only to an app that was already watching. */
   trigger?(): Promise<unknown>;
   /** Applies the fix that an operator would. */

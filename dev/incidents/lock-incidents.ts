@@ -20,7 +20,7 @@ export const lockQueueIncident: Incident = {
     await waitForLockWaiters(primary, 1);
     await startSessions(primary, 50, READER_SQL);
     await waitForLockWaiters(primary, 51);
-    return { culpritPid: holder.pid, resolve: () => holder.runSql("ROLLBACK") };
+    return { rootCausePid: holder.pid, resolve: () => holder.runSql("ROLLBACK") };
   },
 };
 
@@ -33,7 +33,7 @@ export const rowContentionIncident: Incident = {
     await holder.runSql(RESERVE_STOCK_SQL);
     await startSessions(primary, 500, RESERVE_STOCK_SQL);
     await waitForLockWaiters(primary, 500);
-    return { culpritPid: holder.pid, resolve: () => holder.runSql("ROLLBACK") };
+    return { rootCausePid: holder.pid, resolve: () => holder.runSql("ROLLBACK") };
   },
 };
 

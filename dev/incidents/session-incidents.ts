@@ -11,7 +11,7 @@ export const idleTransactionIncident: Incident = {
     const session = await primary.openSession({ applicationName: "admin-console" });
     await session.runSql("BEGIN");
     await session.runSql("SELECT count(*) FROM orders");
-    return { culpritPid: session.pid, resolve: () => session.runSql("COMMIT") };
+    return { rootCausePid: session.pid, resolve: () => session.runSql("COMMIT") };
   },
 };
 
@@ -28,7 +28,7 @@ export const longQueryIncident: Incident = {
        where state = 'active' and query like 'SELECT sum(total) FROM orders WHERE pg_sleep%'`,
     );
     return {
-      culpritPid: session.pid,
+      rootCausePid: session.pid,
       resolve: () => primary.runSql(`select pg_cancel_backend(${session.pid})`),
     };
   },

@@ -27,8 +27,9 @@ async function createPracticeDatabase(cluster: Cluster): Promise<void> {
     ({ user, password }) =>
       `${user === superuser.user ? "alter" : "create"} role "${user}" login password '${password}'`,
   );
-  if (cluster.majorVersion >= 9.6)
+  if (cluster.majorVersion >= 9.6) {
     roleStatements.push(`grant pg_signal_backend to ${signaller.user}`);
+  }
   if (cluster.majorVersion >= 10) roleStatements.push(`grant pg_monitor to ${monitor.user}`);
 
   await cluster.runSql(roleStatements.join(";"), { database: "postgres" });

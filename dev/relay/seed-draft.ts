@@ -16,8 +16,9 @@ function readCaBundle(databaseUrl: string): string | null {
 
 export function createSeedDraft(databaseUrl: string): ServerDraft {
   const parsedUrl = parseConnectionUrl(databaseUrl);
-  if (!parsedUrl?.fields)
+  if (!parsedUrl?.fields) {
     throw new Error(`DATABASE_URL: ${parsedUrl?.error ?? "Not a postgres:// URL"}`);
+  }
 
   const result = serverFormSchema.safeParse({
     ...createFormValues(NEW_SERVER_DRAFT),

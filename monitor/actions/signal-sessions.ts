@@ -46,8 +46,9 @@ function createCheckStatement(kind: SignalKind, session: Session): Statement {
 }
 
 function getErrorOutcome({ kind, sqlState }: PgError): SignalOutcome {
-  if (kind === "sql")
+  if (kind === "sql") {
     return sqlState === SQL_STATES.insufficientPrivilege ? "not-permitted" : "failed";
+  }
   return kind === "not-connected" ? "not-sent" : "unknown";
 }
 
@@ -67,8 +68,9 @@ async function sendSignals(
     const { rowSets, error } = await runStatements(client, statements);
     return sessions.flatMap((session, index) => {
       const rows = rowSets[index];
-      if (rows)
+      if (rows) {
         return { session, outcome: (rows[0]?.[0] ?? "gone") as SignalOutcome, serverReason: null };
+      }
       return error && index === rowSets.length ? createErrorResult(session, error) : [];
     });
   } catch (error) {

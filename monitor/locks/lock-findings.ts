@@ -33,8 +33,9 @@ function createFinding(tree: LockTree, locks: Locks, context: RuleContext): Find
     ...locks.graph.listBlockedGroups(root.id).map(({ waitSec }) => waitSec),
   );
   const blockedSec = Math.min(longestWaitSec, getBlockerAgeSec(root) ?? Infinity);
-  if (blockedSec < BLOCKING_THRESHOLD_SECONDS && !context.isShown("blocking", subjectId))
+  if (blockedSec < BLOCKING_THRESHOLD_SECONDS && !context.isShown("blocking", subjectId)) {
     return null;
+  }
 
   const isCritical =
     blockedCount >= CRITICAL_BLOCKED_COUNT || blockedSec >= context.thresholds.critSeconds;

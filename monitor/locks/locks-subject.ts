@@ -87,10 +87,16 @@ function decodeLocks(rows: Row[], nowUs: number, previousGraph: LockGraph): Lock
 }
 
 /** Reading pg_locks takes every lock partition, so it is skipped while the sessions rule out waits. */
-function mayHaveWaiters({ versionNumber, previous, previousServer }: PollContext): boolean {
+function mayHaveWaiters({
+  versionNumber,
+  previous,
+  previousServer,
+  limitations,
+}: PollContext): boolean {
   const counts = previous.activity?.summary.counts;
+  if (!counts || !previousServer || limitations.activity || limitations.locks) return true;
   // Before PostgreSQL 10, pg_stat_activity misses some lock waits.
-  if (!counts || !previousServer || versionNumber < VERSIONS.v10) return true;
+  if (versionNumber < VERSIONS.v10) return true;
   return (
     previous.locks?.waiterCount !== 0 ||
     counts.waitingOnLocks + counts.hidden + counts.untracked > 0

@@ -115,7 +115,8 @@ export class Poller {
       versionNumber: getVersionNumber(this.client),
       thresholds: this.getThresholds(),
       requests,
-      previous: this.reader.lastGoodReadings,
+      previous: this.reader.lastSuccessfulReadings,
+      limitations: this.reader.limitations,
       previousServer: this.followsGap ? null : (this.data.snapshot?.server ?? null),
       statementTexts: this.data.statementTexts,
     };

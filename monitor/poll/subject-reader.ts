@@ -49,8 +49,9 @@ async function runQueries(
   const [serverRows, ...subjectRowSets] = rowSets;
   if (!serverRows) throw error;
   // Without sessions there is no fresh data to speak of, so the whole poll has failed.
-  if (error && isTransient(error) && queries[subjectRowSets.length]?.name === "activity")
+  if (error && isTransient(error) && queries[subjectRowSets.length]?.name === "activity") {
     throw error;
+  }
 
   const settledOutcomes = error ? [...subjectRowSets, error] : subjectRowSets;
   const skippedQueries = queries.slice(settledOutcomes.length);
@@ -70,7 +71,7 @@ export class SubjectReader {
   readings: Readings = {};
   limitations: Limitations = {};
   /** Unlike `readings`, it outlasts a failure, so vanished replicas and totals are not forgotten. */
-  lastGoodReadings: Readings = {};
+  lastSuccessfulReadings: Readings = {};
 
   private readonly lastReadTimes = new Map<SubjectName, number>();
   private readonly retryTimes = new Map<SubjectName, number>();
@@ -96,7 +97,7 @@ export class SubjectReader {
 
   replaceReading(name: SubjectName, value: unknown): void {
     this.readings = { ...this.readings, [name]: value };
-    this.lastGoodReadings = { ...this.lastGoodReadings, [name]: value };
+    this.lastSuccessfulReadings = { ...this.lastSuccessfulReadings, [name]: value };
   }
 
   private async readSubjects(

@@ -6,7 +6,7 @@ import { buildRecordSql, type Columns, decodeRow } from "@/monitor/sql/columns";
 import { createStatement } from "@/monitor/sql/statement";
 import type { Row, Statement } from "@/postgres/pg-client";
 
-import type { Readings } from "./readings";
+import type { Limitations, Readings } from "./readings";
 import type { RequestName, ScreenRequests } from "./screen-requests";
 
 export const POLL_INTERVAL_MS = 2000;
@@ -16,7 +16,9 @@ export interface PollContext {
   versionNumber: number;
   thresholds: Thresholds;
   requests: ScreenRequests;
+  /** The last successful reading of each subject, which may have failed since. */
   previous: Readings;
+  limitations: Limitations;
   /** Null on the first poll and on the first after a pause or an outage, where rates restart. */
   previousServer: ServerInfo | null;
   statementTexts: StatementTexts;

@@ -70,8 +70,8 @@ function getSummaryColumns({ requests }: PollContext): Columns<SummaryRecord> {
   };
 }
 
-/** The `picks` CTE: one row that holds the pids of each list. */
-function buildPicksCte(bind: BindParameter, { requests, thresholds }: PollContext): string {
+/** The `selection` CTE: one row that holds the pids of each list. */
+function buildSelectionCte(bind: BindParameter, { requests, thresholds }: PollContext): string {
   const { offset = 0, limit = 0, filter } = requests.sessionPage ?? {};
   const criticalTime = `now()-${bind(`${thresholds.critSeconds}s`, "interval")}`;
   const autovacuumPids = `array(select pid from sessions
@@ -81,7 +81,7 @@ function buildPicksCte(bind: BindParameter, { requests, thresholds }: PollContex
       select pid,state,query_start,state_change,
         wait_event_type='Lock' or wait_event='SyncRep' as is_blocked
       from sessions where ${SCOPE_SQL["not-idle"]}),
-    picks as (select
+    selection as (select
       array(select pid from busy order by query_start,pid limit ${LONGEST_QUERY_COUNT}) longest,
       array(select pid from busy
         where state='active' and query_start<=${criticalTime} and is_blocked is not true
@@ -107,11 +107,11 @@ function buildActivitySql(bind: BindParameter, context: PollContext): string {
     .filter((session) => getWholeText(context.statementTexts, session) === null)
     .map(({ pid }) => pid);
   const openPid = bind(context.requests.openSession?.pid ?? null, "int");
-  const pickedPids = `(select longest||queries||xacts||vacuums||page||${openPid} from picks)`;
+  const selectedPids = `(select longest||queries||xacts||vacuums||page||${openPid} from selection)`;
   const sessionsCte = buildSessionsCte(context.versionNumber, context.previousServer?.canReadViews);
-  return `with ${sessionsCte},${buildPicksCte(bind, context)}
-    select ${buildRecordSql(getSummaryColumns(context))},null::bytea,null::bytea from picks
-    union all ${buildSessionRowsSql(bind, pickedPids, wholeTextPids)}`;
+  return `with ${sessionsCte},${buildSelectionCte(bind, context)}
+    select ${buildRecordSql(getSummaryColumns(context))},null::bytea,null::bytea from selection
+    union all ${buildSessionRowsSql(bind, selectedPids, wholeTextPids)}`;
 }
 
 function decodeActivity(rows: Row[], context: PollContext, nowUs: number): ActivityReading {

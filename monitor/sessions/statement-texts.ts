@@ -22,8 +22,9 @@ export function addStatementTexts(
   const keysInUse = new Set(sessionsInUse.map(getStatementKey));
   let characterCount = [...updatedTexts.values()].reduce((total, text) => total + text.length, 0);
   for (const [key, text] of updatedTexts) {
-    if (characterCount <= MAX_CACHED_CHARACTERS && updatedTexts.size <= MAX_CACHED_STATEMENTS)
+    if (characterCount <= MAX_CACHED_CHARACTERS && updatedTexts.size <= MAX_CACHED_STATEMENTS) {
       break;
+    }
     if (keysInUse.has(key)) continue;
     updatedTexts.delete(key);
     characterCount -= text.length;

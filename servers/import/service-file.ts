@@ -41,8 +41,9 @@ function findSectionProblem(section: ServiceSection, values: SectionValues): Imp
   if (section.malformedLineNumber !== null) return "malformed-line";
   if (`${section.name}${Object.values(values)}`.includes(REPLACEMENT_CHARACTER)) return "not-utf8";
   if (values.service !== "") return "nested-service";
-  if (values.host === "")
+  if (values.host === "") {
     return values.hostaddr === "" ? "missing-host" : "missing-host-has-hostaddr";
+  }
   if (hostCount > MAX_HOSTS_PER_SECTION) return "too-many-hosts";
   if (portCount > 1 && portCount !== hostCount) return "bad-port";
   return /^(|disable|prefer|require)$/i.test(values.channel_binding) ? null : "bad-channel-binding";
@@ -66,8 +67,9 @@ function createDraft(
     tlsMode: resolveTlsMode(values.sslmode, values.sslrootcert),
     requireChannelBinding: values.channel_binding.toLowerCase() === "require",
   });
-  if (!result.success)
+  if (!result.success) {
     return REASONS_BY_FIELD[result.error.issues[0]?.path[0] ?? ""] ?? "value-too-long";
+  }
   return { ...result.data, name: "", database, user: values.user };
 }
 
@@ -93,8 +95,9 @@ function createCandidates(
     const name = createUniqueName(baseName, takenNames);
     takenNames.add(name);
     const result = createDraft(values, host, ports[hostIndex] ?? values.port);
-    if (typeof result === "string")
+    if (typeof result === "string") {
       return { valid: false, sectionName: name, reason: result, lineNumber };
+    }
     return {
       valid: true,
       sectionName,

@@ -7,12 +7,12 @@ import { startWorkload } from "@/dev/postgres/workload";
 import { readClipboard, test } from "./support/fixtures";
 
 test("a lock pile-up is named first and fixed in three taps", async ({ app, cluster }) => {
-  const { culpritPid } = await INCIDENTS["lock-queue"].stage(cluster);
-  const title = `pid ${culpritPid} blocks 51 sessions`;
+  const { rootCausePid } = await INCIDENTS["lock-queue"].stage(cluster);
+  const title = `pid ${rootCausePid} blocks 51 sessions`;
   await app.launchDashboard(cluster);
 
   await app.getByTestId("finding").first().getByText(title).click();
-  await app.getButton(`Terminate ${culpritPid}`).click();
+  await app.getButton(`Terminate ${rootCausePid}`).click();
   await app.getButton("Terminate session").click();
 
   await expect(app.getByText("Nothing is blocked")).toBeVisible();
@@ -21,14 +21,14 @@ test("a lock pile-up is named first and fixed in three taps", async ({ app, clus
 });
 
 test("a blocked query leads to its blocker", async ({ app, cluster }) => {
-  const { culpritPid } = await INCIDENTS["lock-queue"].stage(cluster);
+  const { rootCausePid } = await INCIDENTS["lock-queue"].stage(cluster);
   await app.launchDashboard(cluster);
   await app
     .getButton(/^SELECT id, total/)
     .last()
     .click();
 
-  await app.getByText(`Root cause: pid ${culpritPid}`).click();
+  await app.getByText(`Root cause: pid ${rootCausePid}`).click();
 
   await expect(app.getByTestId("sql-block")).toContainText("ALTER TABLE");
   await expect(app.getByText("Blocks 50 sessions")).toBeVisible();

@@ -127,15 +127,15 @@ test("Check all reports 50 servers past a dead one, and closes its connections",
   cluster,
   startCluster,
 }) => {
-  const troubledCluster = await startCluster();
-  await INCIDENTS["missing-standby"].stage(troubledCluster);
+  const failingCluster = await startCluster();
+  await INCIDENTS["missing-standby"].stage(failingCluster);
   await cluster.openSession();
   const silentProxy = await TcpProxy.start(cluster.port);
   silentProxy.droppedDirections = ["request"];
   await app.launch([
     { name: "silent", port: silentProxy.port },
     { name: "closed", port: await findFreePort() },
-    { name: "troubled", port: troubledCluster.port },
+    { name: "failing", port: failingCluster.port },
     { name: "restricted", port: cluster.port, ...LOGINS.unprivileged },
     ...Array.from({ length: 46 }, (_, index) => ({
       name: `healthy ${index}.`,
@@ -150,7 +150,7 @@ test("Check all reports 50 servers past a dead one, and closes its connections",
   await expect(app.getButton(/^healthy 1\./)).toContainText(/No findings\d\d:\d\d:\d\d/);
   await expect(app.getButton(/^silent/)).toContainText("Checking…");
   await expect(app.getButton(/^closed/)).toContainText("Connection refused");
-  await expect(app.getButton(/^troubled/)).toContainText("wait on a missing synchronous standby");
+  await expect(app.getButton(/^failing/)).toContainText("wait on a missing synchronous standby");
   await expect(app.getButton(/^restricted/)).toContainText("Cannot see");
   await expect(app.getButton(/^silent/)).toContainText("Server did not answer in time");
   await expect(app.getButton("Check all")).toBeEnabled();

@@ -39,10 +39,11 @@ export function createScriptedTransport(
       write(bytes) {
         const request = Buffer.from(bytes).toString("latin1");
         const reply = replies[requests.push(request) - 1];
-        if (reply)
+        if (reply) {
           queueMicrotask(() =>
             listener.onData(typeof reply === "function" ? reply(request) : reply),
           );
+        }
       },
       close() {},
     }),

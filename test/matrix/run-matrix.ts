@@ -22,5 +22,6 @@ if (binDirectories.length === 0) {
 }
 
 const failedDirectories = binDirectories.filter((binDirectory) => !runSuites(binDirectory));
-if (failedDirectories.length > 0)
+if (failedDirectories.length > 0) {
   throw new Error(`The suites failed with ${failedDirectories.join(", ")}`);
+}

@@ -64,8 +64,9 @@ function readToken(sql: string, start: number): Token {
     pattern.lastIndex = start;
     if (!pattern.test(sql)) continue;
     const matchedText = sql.slice(start, pattern.lastIndex);
-    if (findEnd)
+    if (findEnd) {
       return { kind, text: sql.slice(start, findEnd(sql, pattern.lastIndex, matchedText)) };
+    }
     const isKeyword = kind === "identifier" && SQL_KEYWORDS.has(matchedText.toLowerCase());
     return { kind: isKeyword ? "keyword" : kind, text: matchedText };
   }

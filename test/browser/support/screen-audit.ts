@@ -16,8 +16,9 @@ function listLayoutFaults() {
       const overflowsBox =
         element.scrollWidth > element.clientWidth + 1 &&
         getComputedStyle(element).textOverflow !== "ellipsis";
-      if (overflowsBox || left < 0 || right > innerWidth)
+      if (overflowsBox || left < 0 || right > innerWidth) {
         faults.push(`Clipped text: ${description}`);
+      }
     }
   }
   return faults;

@@ -109,7 +109,7 @@ test.for(CASES)(
 
     expect(topFinding.title).toMatch(testCase.title);
     expect(topFinding.detail).toMatch(testCase.detail);
-    expect(topFinding.pid).toBe(staged.culpritPid);
+    expect(topFinding.pid).toBe(staged.rootCausePid);
     expect(topFinding.advice?.sql).toBe(testCase.sql);
 
     await staged.resolve();

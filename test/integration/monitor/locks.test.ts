@@ -131,8 +131,9 @@ test("one holder of 80 different locks is counted in full", async () => {
 
 test("a chain longer than the poll's limit keeps its true root", async () => {
   const sessions = await cluster.openSessions(80);
-  for (const [index, session] of sessions.entries())
+  for (const [index, session] of sessions.entries()) {
     await session.runSql(`SELECT pg_advisory_lock(${index})`);
+  }
   // The newest wait is the one next to the root.
   for (let index = sessions.length - 1; index > 0; index -= 1) {
     await startBlockedStatement(cluster, `SELECT pg_advisory_lock(${index - 1})`, sessions[index]);

@@ -138,8 +138,9 @@ describe("the list", () => {
     const poller = await createPoller(cluster);
 
     const pages = [];
-    for (const offset of [0, 32, 64])
+    for (const offset of [0, 32, 64]) {
       pages.push(await pollPage(poller, { scope: "all", search: "shop" }, offset));
+    }
 
     expect(pages.map(({ totalCount }) => totalCount)).toEqual([70, 70, 70]);
     expect(pages.flatMap(({ sessions }) => sessions.map(({ pid }) => pid)).sort()).toEqual(

@@ -23,8 +23,9 @@ const SESSION_STATE_SQL = `select
   (select count(*) from pg_prepared_statements)`;
 
 const primary = await startFileCluster();
-if (await preloadStatementStatistics(primary))
+if (await preloadStatementStatistics(primary)) {
   await primary.runSql("create extension pg_stat_statements");
+}
 const standby = await startReplica(primary, { name: "replica" });
 const pooler = IS_PGBOUNCER_ENABLED ? await startPgBouncer(primary) : null;
 

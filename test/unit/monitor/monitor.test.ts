@@ -78,8 +78,9 @@ describe("failures", () => {
   test("the data is stale from the first failure, and the third means reconnecting", async () => {
     const { monitor } = await startFakeMonitor({ failingCalls: [2, 3, 4] });
     const statuses = [];
-    for (let index = 0; index < 4; index += 1)
+    for (let index = 0; index < 4; index += 1) {
       statuses.push(await advanceTime(2000).then(() => monitor.state.status));
+    }
 
     expect(statuses).toEqual(["stale", "stale", "reconnecting", "live"]);
   });
@@ -164,14 +165,14 @@ describe("run conditions", () => {
   });
 
   test.for([
-    { awayMs: 30_000, connectionCount: 1 },
-    { awayMs: 3_600_000, connectionCount: 2 },
+    { backgroundMs: 30_000, connectionCount: 1 },
+    { backgroundMs: 3_600_000, connectionCount: 2 },
   ])(
-    "$awayMs ms in the background leads to $connectionCount connections in all",
-    async ({ awayMs, connectionCount }) => {
+    "$backgroundMs ms in the background leads to $connectionCount connections in all",
+    async ({ backgroundMs, connectionCount }) => {
       const { client, monitor } = await startFakeMonitor();
       monitor.setConditions({ isForeground: false });
-      await advanceTime(awayMs);
+      await advanceTime(backgroundMs);
 
       monitor.setConditions({ isForeground: true });
       expect(monitor.state.status).toBe("connecting");
@@ -195,8 +196,9 @@ describe("screen requests", () => {
     const { client, monitor } = await startFakeMonitor();
     await advanceTime(500);
 
-    for (const offset of [0, 8, 16])
+    for (const offset of [0, 8, 16]) {
       monitor.addRequest("sessionPage", createPageRequest({}, offset));
+    }
     await advanceTime();
 
     expect(client.queryTimes).toEqual([0, 500]);

@@ -18,8 +18,9 @@ function parseText(text: string, encoding: BufferEncoding = "utf8") {
 }
 
 function convertToFixtureRow(candidate) {
-  if (!candidate.valid)
+  if (!candidate.valid) {
     return { name: candidate.sectionName, valid: false, reason: candidate.reason };
+  }
   const { name, host, port, database, user, password, tlsMode } = candidate.draft;
   const section = candidate.sectionName === name ? undefined : candidate.sectionName;
   const notes = new Set(candidate.notes);
