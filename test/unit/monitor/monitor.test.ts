@@ -113,7 +113,7 @@ describe("failures", () => {
   });
 
   test("a permission error on replication costs only that card", async () => {
-    const { monitor } = await startFakeMonitor({ refusedSql: /pg_stat_replication/ });
+    const { monitor } = await startFakeMonitor({ refusedSql: /from pg_stat_replication/ });
 
     expect(monitor.state).toMatchObject({
       status: "live",
@@ -123,7 +123,7 @@ describe("failures", () => {
   });
 
   test("a refused subject returns within a minute of being granted", async () => {
-    const { client, monitor } = await startFakeMonitor({ refusedSql: /pg_stat_replication/ });
+    const { client, monitor } = await startFakeMonitor({ refusedSql: /from pg_stat_replication/ });
     client.refusedSql = null;
     await advanceTime(60_000);
 
