@@ -17,7 +17,7 @@ const LAYERS = [
   "components",
   "app",
 ];
-const TOOLING_DIRECTORIES = ["dev", "test", "bench", "scripts"];
+const TOOLING_DIRECTORIES = ["dev", "test", "bench"];
 const PLATFORM_FREE_LAYERS = ["postgres", "servers", "monitor"];
 
 const NODE_MODULES = {

@@ -12,7 +12,7 @@ interface PlatformExport {
 const OUTPUT_DIRECTORY = ".cache/phone-export";
 /** Source maps give paths from the project root, with a leading slash. */
 const PHONE_TRANSPORT_SOURCE = "/services/device/socket-transport.ts";
-const TOOLING_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\//;
+const TOOLING_SOURCE_PATTERN = /^\/(dev|test|bench)\//;
 const FONT_EXTENSIONS = ["ttf", "otf"];
 
 function readExportedJson<Content>(relativePath: string): Content {
