@@ -1,6 +1,6 @@
 import { getStatementKey, type Session } from "./session";
 
-/** Whole statement texts by statement key, least recently used first. */
+/** Whole statement texts by statement key, in the order they were fetched. */
 export type StatementTexts = ReadonlyMap<string, string>;
 
 /** Holds the open statement and the top five even at the server's maximum of 1 MB each. */
